@@ -1,0 +1,23 @@
+import { StyleSheet, View } from "react-native";
+import Backdrop from "@/components/Backdrop";
+import Veil from "@/components/lock/Veil";
+import { useLockGate } from "@/hooks/lock/useLockGate";
+import LockScreen from "./LockScreen";
+import Stack from "./Stack";
+
+// While the app is away the cover is blank; the keypad comes only once the PIN is due.
+export default function LockGate() {
+  const { isConcealed, isLocked } = useLockGate();
+  return (
+    <>
+      <Veil isDown={isConcealed}>
+        <Stack />
+      </Veil>
+      {isConcealed && (
+        <View style={StyleSheet.absoluteFill}>
+          <Backdrop>{isLocked && <LockScreen />}</Backdrop>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import Column from "@/components/Column";
+import PinEntry from "@/components/lock/PinEntry";
+import Message from "@/components/Message";
+import {
+  checkPin,
+  KEYSTORE_TROUBLE,
+  useLockScreen,
+} from "@/hooks/lock/useLockScreen";
+
+export default function LockScreen() {
+  const { isKeystoreFailed, handleRetry } = useLockScreen();
+  if (isKeystoreFailed) {
+    return (
+      <Message
+        icon="lock-alert-outline"
+        title={KEYSTORE_TROUBLE}
+        detail="Your journal stays locked until it can be."
+        onRetry={handleRetry}
+      />
+    );
+  }
+  return (
+    <Column isCentered>
+      <PinEntry prompt="Enter your PIN" onPin={checkPin} />
+    </Column>
+  );
+}

@@ -1,0 +1,34 @@
+import Column from "@/components/Column";
+import Notice from "@/components/Notice";
+import Screen from "@/components/Screen";
+import CanvasSection from "@/components/settings/CanvasSection";
+import LockSection from "@/components/settings/LockSection";
+import PrivacySection from "@/components/settings/PrivacySection";
+import ReminderSection from "@/components/settings/ReminderSection";
+import SyncSection from "@/components/settings/SyncSection";
+import { useSettings } from "@/hooks/settings/useSettings";
+import type { ScreenProps } from "@/types/navigation";
+
+const NOT_STORED =
+  "That setting could not be saved. Free some storage and try again.";
+
+export default function SettingsScreen({
+  navigation,
+}: ScreenProps<"Settings">) {
+  const { isUpdateFailed } = useSettings();
+  return (
+    <Screen
+      title="Settings"
+      onBack={navigation.goBack}
+      notices={<Notice isWarning text={isUpdateFailed ? NOT_STORED : ""} />}
+    >
+      <Column>
+        <CanvasSection />
+        <ReminderSection />
+        <LockSection />
+        <SyncSection />
+        <PrivacySection />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useStack } from "@/hooks/app/useStack";
+import type { Routes } from "@/types/navigation";
+import CalendarScreen from "./CalendarScreen";
+import ReaderScreen from "./ReaderScreen";
+import SettingsScreen from "./SettingsScreen";
+import TodayScreen from "./TodayScreen";
+
+const { Navigator, Screen } = createNativeStackNavigator<Routes>();
+
+// Swiping back starts only at the edge, leaving the rest to the calendar and the page.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+const DOCUMENT_TITLE = { enabled: false };
+
+export default function Stack() {
+  const { navigation, theme } = useStack();
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <Navigator screenOptions={SCREEN_OPTIONS}>
+        <Screen name="Today" component={TodayScreen} />
+        <Screen name="Calendar" component={CalendarScreen} />
+        <Screen name="Reader" component={ReaderScreen} />
+        <Screen name="Settings" component={SettingsScreen} />
+      </Navigator>
+    </NavigationContainer>
+  );
+}

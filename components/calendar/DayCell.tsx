@@ -1,0 +1,81 @@
+import { StyleSheet, View } from "react-native";
+import Tappable from "@/components/Tappable";
+import Type from "@/components/Type";
+import { dayNumber } from "@/domain/days";
+import type { GridDay } from "@/domain/monthGrid";
+import { describeDay } from "@/domain/wording";
+import { themed } from "@/hooks/useTheme";
+import type { Day } from "@/types/entry";
+
+// A seventh of a narrow screen holds two digits up to about this scale.
+const LARGEST_TEXT_SCALE = 2;
+
+interface DayCellProps {
+  cell: GridDay;
+  today: Day;
+  onPress(day: Day): void;
+}
+
+export default function DayCell({ cell, today, onPress }: DayCellProps) {
+  const styles = useStyles();
+  const { day, isWritten, isJoinedBefore, isJoinedAfter } = cell;
+  const isToday = day === today;
+  const isInert = day > today && !isWritten;
+  const plainTone = isInert ? "faint" : isToday ? "accent" : "text";
+  return (
+    <Tappable
+      label={`${describeDay(day, "spoken")}, ${isWritten ? "entry written" : "no entry"}`}
+      aria-current={isToday ? "date" : undefined}
+      accessibilityHint={isToday ? "Today" : undefined}
+      onPress={isInert ? undefined : () => onPress(day)}
+      style={styles.cell}
+    >
+      {isJoinedBefore && <View style={[styles.band, styles.before]} />}
+      {isJoinedAfter && <View style={[styles.band, styles.after]} />}
+      <View style={[styles.ring, isToday && styles.today]}>
+        <View style={[styles.disc, isWritten && styles.written]}>
+          <Type
+            size={isWritten || isToday ? "strong" : "body"}
+            tone={isWritten ? "onAccent" : plainTone}
+            maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+            style={isInert && styles.future}
+          >
+            {dayNumber(day)}
+          </Type>
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    cell: { flex: 1, alignItems: "center" },
+    band: {
+      position: "absolute",
+      top: 4,
+      bottom: 4,
+      backgroundColor: colors.accentSoft,
+    },
+    before: { left: 0, right: "50%" },
+    after: { left: "50%", right: 0 },
+    ring: {
+      width: "100%",
+      maxWidth: 58,
+      aspectRatio: 1,
+      padding: 2,
+      borderRadius: 29,
+      borderWidth: 2,
+      borderColor: "transparent",
+    },
+    today: { borderColor: colors.accent, backgroundColor: colors.screen },
+    disc: {
+      flex: 1,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: 25,
+    },
+    written: { backgroundColor: colors.accent },
+    future: { fontWeight: "300" },
+  }),
+);

@@ -1,0 +1,85 @@
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import LiveText from "@/components/LiveText";
+import Type from "@/components/Type";
+import { textSize } from "@/constants/textSize";
+import { BUTTON_RADIUS } from "@/constants/theme";
+import { describeWait } from "@/domain/wording";
+import { type PinRefusal, usePinEntry } from "@/hooks/lock/usePinEntry";
+import { themed } from "@/hooks/useTheme";
+import { PIN_LENGTH } from "@/types/lock";
+import PinPad from "./PinPad";
+
+interface PinEntryProps {
+  prompt: string;
+  onPin(pin: string): Promise<PinRefusal>;
+}
+
+export default function PinEntry({ prompt, onPin }: PinEntryProps) {
+  const styles = useStyles();
+  const { shake, ...entry } = usePinEntry(onPin);
+  const shaking = useAnimatedStyle(() => ({
+    transform: [{ translateX: shake.get() }],
+  }));
+  return (
+    <View style={styles.entry}>
+      <LiveText role="heading" size="heading" isCentered>
+        {prompt}
+      </LiveText>
+      <Animated.View
+        accessible
+        role="img"
+        aria-label={`${entry.digitCount} of ${PIN_LENGTH} digits entered`}
+        style={[styles.cells, shaking]}
+      >
+        {Array.from({ length: PIN_LENGTH }, (_, index) => (
+          <View key={index} style={styles.cell}>
+            {index < entry.digitCount && <View style={styles.dot} />}
+          </View>
+        ))}
+      </Animated.View>
+      <View style={styles.messages}>
+        <LiveText
+          size="caption"
+          tone={entry.digitCount > 0 ? "muted" : "danger"}
+          isCentered
+        >
+          {entry.message}
+        </LiveText>
+        {entry.waitSeconds > 0 && (
+          <Type size="caption" tone="danger" isCentered>
+            {`Try again in ${describeWait(entry.waitSeconds)}.`}
+          </Type>
+        )}
+      </View>
+      <PinPad
+        isDisabled={entry.isDisabled}
+        onDigit={entry.handleDigit}
+        onDelete={entry.handleDelete}
+      />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    entry: { alignItems: "center", gap: 12 },
+    cells: { flexDirection: "row", gap: 12 },
+    cell: {
+      width: 44,
+      height: 52,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: BUTTON_RADIUS,
+      borderWidth: 1,
+      borderColor: colors.switchTrack,
+    },
+    dot: {
+      width: 14,
+      height: 14,
+      borderRadius: 7,
+      backgroundColor: colors.text,
+    },
+    messages: { minHeight: textSize(36), justifyContent: "center" },
+  }),
+);

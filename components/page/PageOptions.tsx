@@ -1,0 +1,39 @@
+import Dialog from "@/components/Dialog";
+import TextButton from "@/components/TextButton";
+import Type from "@/components/Type";
+import { usePageOptions } from "@/hooks/page/usePageOptions";
+import LookChoices from "./LookChoices";
+
+interface PageOptionsProps {
+  onClose(): void;
+}
+
+export default function PageOptions({ onClose }: PageOptionsProps) {
+  const options = usePageOptions(onClose);
+  if (options.isConfirming) {
+    return (
+      <Dialog title="Clear this page?" onClose={onClose}>
+        <Type tone="muted">
+          All of today’s writing is deleted. This cannot be undone.
+        </Type>
+        <TextButton label="Cancel" onPress={onClose} />
+        <TextButton kind="danger" label="Clear" onPress={options.handleClear} />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog title="Page options" onClose={onClose}>
+      <LookChoices
+        look={options.look}
+        onOrientation={(orientation) => options.chooseLook({ orientation })}
+        onBackground={(background) => options.chooseLook({ background })}
+      />
+      <TextButton
+        kind="danger"
+        label="Clear page"
+        onPress={options.isEmpty ? undefined : options.handleAskToClear}
+      />
+      <TextButton label="Done" onPress={onClose} />
+    </Dialog>
+  );
+}

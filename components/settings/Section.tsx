@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Card from "@/components/Card";
+import Type from "@/components/Type";
+
+interface SectionProps {
+  title: string;
+  children: ReactNode;
+}
+
+export default function Section({ title, children }: SectionProps) {
+  return (
+    <View style={styles.section}>
+      <Type role="heading" aria-level={2} size="heading">
+        {title}
+      </Type>
+      <Card>{children}</Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 8, marginBottom: 8 },
+});

@@ -1,0 +1,101 @@
+import {
+  clamp,
+  distance,
+  distanceToSegment,
+  shareAlong,
+} from "@/domain/geometry";
+import type { Ink, Nib, Point } from "@/types/entry";
+import type { Position } from "@/types/geometry";
+import { greatestBulge } from "./curve";
+import { PRESSURE_STEPS, STEPS_PER_UNIT } from "./units";
+
+const DEFAULT_PRESSURE = 0.5;
+
+// With rounding, this keeps the drawn line within 0.5 units of every sample.
+const MAX_CURVE_ERROR = 0.46;
+const MAX_THINNED_DRIFT = 0.16;
+const MAX_THINNED_PRESSURE_DRIFT = 0.05;
+const MAX_THINNED_SAMPLES = 32;
+
+export interface PenSample extends Position {
+  pressure: number | undefined;
+  time: number;
+}
+
+function roundTo(value: number, steps: number): number {
+  return Math.round(value * steps) / steps;
+}
+
+function isImpliedBy(
+  point: Point,
+  from: Point,
+  to: Point,
+  drift: number,
+): boolean {
+  const pressure = from.p + (to.p - from.p) * shareAlong(point, from, to);
+  return (
+    distanceToSegment(point, from, to) <= drift &&
+    Math.abs(point.p - pressure) <= MAX_THINNED_PRESSURE_DRIFT
+  );
+}
+
+// Turns pen samples into stored points. Only the last point ever changes, and it is always at the pen's tip.
+export class StrokeCapture {
+  readonly ink: Ink;
+  private thinned: Point[] = [];
+  private pressure: number | null = null;
+  private readonly startTime: number;
+
+  constructor(nib: Nib, first: PenSample) {
+    this.ink = { ...nib, points: [] };
+    this.startTime = first.time;
+    this.ink.points.push(this.toPoint(first));
+  }
+
+  add(sample: PenSample): void {
+    const { points } = this.ink;
+    const last = points.length - 1;
+    const isStartGuessed = last === 0 && this.pressure === null;
+    const point = this.toPoint(sample);
+    // Pens often report no pressure on contact; the default would leave a blot there.
+    if (isStartGuessed) points[0].p = point.p;
+
+    const tip = points[last];
+    if (point.x === tip.x && point.y === tip.y) {
+      tip.p = Math.max(tip.p, point.p);
+      return;
+    }
+    this.thinned.push(tip);
+    if (last > 0 && this.isThinnable(point)) {
+      points[last] = point;
+    } else {
+      this.thinned = [];
+      points.push(point);
+    }
+  }
+
+  private isThinnable(to: Point): boolean {
+    const { points } = this.ink;
+    const from = points[points.length - 2];
+    if (distance(from, to) === 0) return false;
+    const bulge = greatestBulge(points[points.length - 3] ?? from, from, to);
+    const drift = Math.min(MAX_THINNED_DRIFT, MAX_CURVE_ERROR - bulge);
+    return (
+      this.thinned.length <= MAX_THINNED_SAMPLES &&
+      this.thinned.every((point) => isImpliedBy(point, from, to, drift))
+    );
+  }
+
+  private toPoint({ x, y, pressure, time }: PenSample): Point {
+    if (pressure !== undefined && pressure > 0) this.pressure = pressure;
+    return {
+      x: roundTo(x, STEPS_PER_UNIT),
+      y: roundTo(y, STEPS_PER_UNIT),
+      p: roundTo(
+        clamp(this.pressure ?? DEFAULT_PRESSURE, 0, 1),
+        PRESSURE_STEPS,
+      ),
+      t: Math.max(Math.round(time - this.startTime), 0),
+    };
+  }
+}

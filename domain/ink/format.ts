@@ -1,0 +1,149 @@
+import { z } from "zod";
+import { type Ink, nibSchema, type Point, type Stroke } from "@/types/entry";
+import {
+  PRESSURE_STEPS,
+  SHEET_LONG_SIDE,
+  SHEET_MAX_HEIGHT,
+  STEPS_PER_UNIT,
+} from "./units";
+
+const FORMAT_VERSION = 1;
+
+// The format is ASCII, so a character is a byte.
+export const MAX_PAGE_BYTES = 16 * 1024 * 1024;
+
+// Upper bounds, which let most pages skip an exact count.
+const MAX_BYTES_PER_POINT = 40;
+const MAX_BYTES_PER_NIB = 100;
+
+const PROBLEMS = {
+  damaged: "This page is damaged and cannot be read.",
+  newer: "This page was written by a newer version of the app.",
+  oversized: "This page is larger than 16 MB and cannot be opened.",
+};
+
+export class UnreadablePageError extends Error {
+  constructor(problem: keyof typeof PROBLEMS) {
+    super(PROBLEMS[problem]);
+  }
+}
+
+const versionSchema = z.object({ version: z.int().positive() });
+
+// The numbers are checked as they are unpacked, in one pass.
+const packedPageSchema = z.object({
+  strokes: z.array(
+    nibSchema.extend({ points: z.custom<unknown[]>(Array.isArray) }),
+  ),
+});
+
+const encodedInks = new WeakMap<Point[], string>();
+
+function packPoints(points: Point[]): number[] {
+  const packed: number[] = [];
+  let x = 0;
+  let y = 0;
+  let p = 0;
+  let t = 0;
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const dx = Math.round(point.x * STEPS_PER_UNIT) - x;
+    const dy = Math.round(point.y * STEPS_PER_UNIT) - y;
+    const dp = Math.round(point.p * PRESSURE_STEPS) - p;
+    packed.push(dx, dy, dp, point.t - t);
+    x += dx;
+    y += dy;
+    p += dp;
+    t = point.t;
+  }
+  return packed;
+}
+
+function wholeNumber(value: unknown): number {
+  return Number.isSafeInteger(value) ? (value as number) : NaN;
+}
+
+function unpackPoints(packed: unknown[]): Point[] {
+  const points: Point[] = [];
+  let x = 0;
+  let y = 0;
+  let p = 0;
+  let t = 0;
+  do {
+    const at = points.length * 4;
+    x += wholeNumber(packed[at]);
+    y += wholeNumber(packed[at + 1]);
+    p += wholeNumber(packed[at + 2]);
+    t += wholeNumber(packed[at + 3]);
+    const isValid =
+      x >= 0 &&
+      x <= SHEET_LONG_SIDE * STEPS_PER_UNIT &&
+      y >= 0 &&
+      y <= SHEET_MAX_HEIGHT * STEPS_PER_UNIT &&
+      p >= 0 &&
+      p <= PRESSURE_STEPS &&
+      t >= 0 &&
+      t <= Number.MAX_SAFE_INTEGER;
+    if (!isValid) throw new UnreadablePageError("damaged");
+    points.push({
+      x: x / STEPS_PER_UNIT,
+      y: y / STEPS_PER_UNIT,
+      p: p / PRESSURE_STEPS,
+      t,
+    });
+  } while (points.length * 4 < packed.length);
+  return points;
+}
+
+function encodeInk({ tool, color, width, points }: Ink): string {
+  const text =
+    encodedInks.get(points) ??
+    JSON.stringify({ tool, color, width, points: packPoints(points) });
+  encodedInks.set(points, text);
+  return text;
+}
+
+export function encodeStrokes(strokes: readonly Ink[]): string {
+  return `{"version":${FORMAT_VERSION},"strokes":[${strokes.map(encodeInk).join()}]}`;
+}
+
+export function isWithinPageLimit(strokes: readonly Ink[]): boolean {
+  let mostBytes = MAX_BYTES_PER_NIB;
+  for (const { points } of strokes) {
+    mostBytes += MAX_BYTES_PER_NIB + points.length * MAX_BYTES_PER_POINT;
+  }
+  if (mostBytes <= MAX_PAGE_BYTES) return true;
+  const commas = strokes.length - 1;
+  const frame = encodeStrokes([]).length + commas;
+  const bytes = strokes.reduce(
+    (sum, ink) => sum + encodeInk(ink).length,
+    frame,
+  );
+  return bytes <= MAX_PAGE_BYTES;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new UnreadablePageError("damaged");
+  }
+}
+
+export function decodeStrokes(text: string): Stroke[] {
+  if (text.length > MAX_PAGE_BYTES) throw new UnreadablePageError("oversized");
+  const json = parseJson(text);
+  const version = versionSchema.safeParse(json).data?.version;
+  if (version !== FORMAT_VERSION) {
+    throw new UnreadablePageError(version ? "newer" : "damaged");
+  }
+  const page = packedPageSchema.safeParse(json).data;
+  if (!page) throw new UnreadablePageError("damaged");
+  return page.strokes.map(({ tool, color, width, points }, seq) => ({
+    seq,
+    tool,
+    color,
+    width,
+    points: unpackPoints(points),
+  }));
+}

@@ -1,0 +1,75 @@
+import { distance } from "@/domain/geometry";
+import { type Disc, type Span, traceCentreLine } from "./curve";
+
+export interface OutlineSink {
+  moveTo(x: number, y: number): unknown;
+  lineTo(x: number, y: number): unknown;
+  close(): unknown;
+  addCircle(x: number, y: number, radius: number): unknown;
+}
+
+// Each rung is four numbers: a centre, and the offset from it to the left edge.
+function drawRibbon(sink: OutlineSink, rungs: number[]): void {
+  sink.moveTo(rungs[0] + rungs[2], rungs[1] + rungs[3]);
+  for (let at = 4; at < rungs.length; at += 4) {
+    sink.lineTo(rungs[at] + rungs[at + 2], rungs[at + 1] + rungs[at + 3]);
+  }
+  for (let at = rungs.length - 4; at >= 0; at -= 4) {
+    sink.lineTo(rungs[at] - rungs[at + 2], rungs[at + 1] - rungs[at + 3]);
+  }
+  sink.close();
+}
+
+function addRung(rungs: number[], at: Disc, dx: number, dy: number): void {
+  rungs.push(at.x, at.y, dy * at.radius, -dx * at.radius);
+}
+
+// Draws a span as ribbons with a circle at each end and sharp turn. All wind clockwise and none folds over, so a non-zero fill has no holes.
+export function drawOutline(
+  sink: OutlineSink,
+  span: Span,
+  tolerance: number,
+): void {
+  const discs = traceCentreLine(span, tolerance);
+  sink.addCircle(discs[0].x, discs[0].y, discs[0].radius);
+  if (discs.length === 1) return;
+
+  let rungs: number[] = [];
+  let inX = 0;
+  let inY = 0;
+  let inLength = 0;
+  let inFlare = 0;
+  for (let index = 0; index < discs.length; index++) {
+    const at = discs[index];
+    const next = discs[index + 1];
+    const length = next ? distance(at, next) : 0;
+    const outX = length && (next.x - at.x) / length;
+    const outY = length && (next.y - at.y) / length;
+    const flare = length && (next.radius - at.radius) / length;
+
+    const cosine = inX * outX + inY * outY;
+    const halfTurn = Math.abs(inX * outY - inY * outX) / (1 + cosine);
+    const kink = Math.max(halfTurn, (inFlare - flare) / 2);
+    const isSmooth =
+      cosine > 0 &&
+      2 * at.radius * halfTurn <= Math.min(inLength, length) &&
+      (at.radius * kink * kink) / 2 <= tolerance;
+
+    if (isSmooth) {
+      const mitre = 1 / (1 + cosine);
+      addRung(rungs, at, (inX + outX) * mitre, (inY + outY) * mitre);
+    } else {
+      if (index > 0) {
+        addRung(rungs, at, inX, inY);
+        drawRibbon(sink, rungs);
+        sink.addCircle(at.x, at.y, at.radius);
+      }
+      rungs = [];
+      addRung(rungs, at, outX, outY);
+    }
+    inX = outX;
+    inY = outY;
+    inLength = length;
+    inFlare = flare;
+  }
+}

@@ -1,0 +1,34 @@
+import { addDays } from "date-fns/addDays";
+import { parseISO } from "date-fns/parseISO";
+import type { Day } from "@/types/entry";
+import { dayOf, noonOf } from "./days";
+import { isWritten, type WrittenDays } from "./writtenDays";
+
+export const REMINDER_TEXT = "Time to write today's page.";
+
+// iOS keeps at most 64 pending notifications.
+const DAYS_PLANNED = 60;
+
+export interface Reminder {
+  day: Day;
+  at: Date;
+}
+
+// A time that daylight saving skips moves forward; one that it repeats comes once.
+export function momentOf(day: Day, time: string): Date {
+  return parseISO(`${day}T${time}`);
+}
+
+export function planReminders(
+  now: Date,
+  time: string,
+  writtenDays: WrittenDays,
+): Reminder[] {
+  const noon = noonOf(dayOf(now));
+  return Array.from({ length: DAYS_PLANNED }, (_, ahead) =>
+    dayOf(addDays(noon, ahead)),
+  )
+    .filter((day) => !isWritten(writtenDays, day))
+    .map((day) => ({ day, at: momentOf(day, time) }))
+    .filter(({ at }) => at > now);
+}

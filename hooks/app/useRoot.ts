@@ -1,0 +1,23 @@
+import { hide } from "expo-splash-screen";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import { useColors } from "@/hooks/useTheme";
+import { type StartupProblem, startupStore } from "@/stores/startupStore";
+
+interface RootState {
+  isOpen: boolean;
+  problem: StartupProblem | null;
+}
+
+export function useRoot(): RootState {
+  const { stores, problem } = useStore(startupStore);
+  const { screen } = useColors();
+  useEffect(() => {
+    if (stores || problem) hide();
+  }, [stores, problem]);
+  useEffect(() => {
+    void setBackgroundColorAsync(screen);
+  }, [screen]);
+  return { isOpen: stores !== null, problem };
+}

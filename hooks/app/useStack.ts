@@ -1,0 +1,37 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  type NavigationContainerRefWithCurrent,
+  StackActions,
+  type Theme,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { useEffect } from "react";
+import { useColors, useScheme } from "@/hooks/useTheme";
+import { watchReminderTaps } from "@/services/reminder/notifications";
+import { appStores } from "@/stores/startupStore";
+import type { Routes } from "@/types/navigation";
+
+interface StackState {
+  navigation: NavigationContainerRefWithCurrent<Routes>;
+  theme: Theme;
+}
+
+export function useStack(): StackState {
+  const navigation = useNavigationContainerRef<Routes>();
+  const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const background = useColors().screen;
+
+  useEffect(
+    () =>
+      watchReminderTaps(() => {
+        void appStores().page.getState().openToday();
+        navigation.dispatch(StackActions.popTo("Today"));
+      }),
+    [navigation],
+  );
+  return {
+    navigation,
+    theme: { ...base, colors: { ...base.colors, background } },
+  };
+}

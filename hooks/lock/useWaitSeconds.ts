@@ -1,0 +1,19 @@
+import { useSyncExternalStore } from "react";
+import { useStore } from "zustand";
+import { waitLeftMs } from "@/domain/lockout";
+import { appStores } from "@/stores/startupStore";
+
+const TICK_MS = 250;
+
+function watchTicks(onTick: () => void): () => void {
+  const timer = setInterval(onTick, TICK_MS);
+  return () => clearInterval(timer);
+}
+
+// How long PIN entry stays disabled.
+export function useWaitSeconds(): number {
+  const record = useStore(appStores().lock, (state) => state.record);
+  return useSyncExternalStore(watchTicks, () =>
+    record ? Math.ceil(waitLeftMs(record, Date.now()) / 1000) : 0,
+  );
+}

@@ -1,0 +1,35 @@
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { useBriefFlag } from "@/hooks/useBriefFlag";
+import type { ShownPage, Writer } from "@/services/drawing/pageController";
+import type { PageState } from "@/stores/pageStore";
+import { appStores } from "@/stores/startupStore";
+
+interface TodayPageState {
+  page: ShownPage;
+  writer: Writer;
+  isHintShown: boolean;
+}
+
+function toShownPage({ date, history, look, sheet }: PageState): ShownPage {
+  return { date, strokes: history.strokes, background: look.background, sheet };
+}
+
+export function useTodayPage(): TodayPageState {
+  const { page, days } = appStores();
+  const [isHintShown, showHint] = useBriefFlag();
+  const writer: Writer = {
+    lowerPen() {
+      page.getState().lowerPen();
+      return page.getState().nib;
+    },
+    liftPen(ink) {
+      page.getState().liftPen(ink);
+      return toShownPage(page.getState());
+    },
+    onFingerTap() {
+      if (days.getState().writtenDays.length === 0) showHint();
+    },
+  };
+  return { page: useStore(page, useShallow(toShownPage)), writer, isHintShown };
+}

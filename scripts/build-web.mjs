@@ -1,0 +1,4 @@
+import { buildWeb, installPackages } from "./tasks.mjs";
+
+installPackages();
+buildWeb();

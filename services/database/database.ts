@@ -1,0 +1,41 @@
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import type { SQLiteBindValue, SQLiteDatabase } from "expo-sqlite";
+import { createSerial } from "@/domain/serial";
+import { migrate } from "./migrate";
+import { inTransaction } from "./transaction";
+
+export type Sql = SqliteRemoteDatabase;
+
+// Tasks run one at a time, in order, so none sees another half done.
+export interface Database {
+  read<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result>;
+  // One transaction.
+  write<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result>;
+}
+
+// Drizzle's own Expo driver is synchronous: it blocks the pen on tablets and corrupts results in browsers.
+async function execute(
+  connection: SQLiteDatabase,
+  source: string,
+  params: SQLiteBindValue[],
+): Promise<unknown[][]> {
+  const rows = await connection.getAllAsync<object>(source, params);
+  return rows.map(Object.values);
+}
+
+// `beforeCreate` runs only for a database that has never held a journal.
+export async function prepareDatabase(
+  connection: SQLiteDatabase,
+  beforeCreate: () => Promise<void>,
+): Promise<Database> {
+  await connection.execAsync("PRAGMA secure_delete = ON");
+  await migrate(connection, beforeCreate);
+  const sql = drizzle(async (source, params) => ({
+    rows: await execute(connection, source, params),
+  }));
+  const serial = createSerial();
+  return {
+    read: (task) => serial(() => task(sql)),
+    write: (task) => serial(() => inTransaction(connection, () => task(sql))),
+  };
+}

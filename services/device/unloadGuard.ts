@@ -1,0 +1,2 @@
+// A tablet app is told that it is leaving in time to save.
+export function guardUnsavedInk(_isAnyUnsaved: () => boolean): void {}

@@ -1,0 +1,12 @@
+import type { View } from "react-native";
+import type { Position } from "@/types/geometry";
+
+export interface WheelTarget {
+  // In screen points; `spread` is a zoom factor.
+  wheel(at: Position, shift: Position, spread: number): void;
+}
+
+// Tablets scroll by touch.
+export function watchWheel(_view: View, _target: WheelTarget): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,46 @@
+import {
+  BlendMode,
+  type SkCanvas,
+  Skia,
+  type SkPaint,
+} from "@shopify/react-native-skia";
+import type { PaperColors } from "@/constants/theme";
+import type { Span } from "@/domain/ink/curve";
+import { drawOutline } from "@/domain/ink/outline";
+import type { Nib } from "@/types/entry";
+
+// How far, in device pixels, a drawn edge may stray from the true curve.
+const EDGE_TOLERANCE = 0.15;
+
+// Draws ink. Every stroke that the app shows, under the pen or from disk, goes through here.
+export class Brush {
+  private readonly builder = Skia.PathBuilder.Make();
+  private readonly paints = new Map<string, SkPaint>();
+
+  constructor(private readonly colors: PaperColors) {}
+
+  // The canvas is in page units, at `pixelScale` device pixels to each.
+  draw(canvas: SkCanvas, span: Span, pixelScale: number): void {
+    drawOutline(this.builder, span, EDGE_TOLERANCE / pixelScale);
+    const path = this.builder.detach();
+    canvas.drawPath(path, this.paintFor(span.ink));
+    path.dispose();
+  }
+
+  dispose(): void {
+    this.builder.dispose();
+    this.paints.forEach((paint) => paint.dispose());
+  }
+
+  private paintFor({ tool, color }: Nib): SkPaint {
+    const key = tool === "eraser" ? tool : color;
+    let paint = this.paints.get(key);
+    if (!paint) {
+      paint = Skia.Paint();
+      paint.setColor(Skia.Color(this.colors.inks[color] ?? color));
+      if (tool === "eraser") paint.setBlendMode(BlendMode.DstOut);
+      this.paints.set(key, paint);
+    }
+    return paint;
+  }
+}

@@ -1,0 +1,20 @@
+import { type LockRecord, lockRecordSchema } from "@/types/lock";
+import { secureItem } from "./secureItem";
+
+// Null means that the lock is off; a record that cannot be read throws.
+export async function readLockRecord(): Promise<LockRecord | null> {
+  const text = await secureItem.read();
+  return text === null ? null : lockRecordSchema.parse(JSON.parse(text));
+}
+
+export function storeLockRecord(record: LockRecord): Promise<void> {
+  return secureItem.write(JSON.stringify(record));
+}
+
+// iOS does not report a failed delete, so it is read back.
+export async function eraseLockRecord(): Promise<void> {
+  await secureItem.erase();
+  if ((await secureItem.read()) !== null) {
+    throw new Error("The keystore kept the lock record");
+  }
+}

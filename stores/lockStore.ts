@@ -1,0 +1,121 @@
+import { createStore, type StoreApi } from "zustand";
+import {
+  type ClockReading,
+  isAwayTooLong,
+  isSameHash,
+  isWaitOverlong,
+  waitLeftMs,
+  withFailures,
+} from "@/domain/lockout";
+import { createSerial } from "@/domain/serial";
+import {
+  eraseLockRecord,
+  readLockRecord,
+  storeLockRecord,
+} from "@/services/keystore/lockRecord";
+import { createLockRecord, hashPin } from "@/services/keystore/pinHash";
+import type { LockRecord } from "@/types/lock";
+
+export type PinResult = "right" | "wrong" | "waiting" | "error";
+
+interface LockState {
+  // Both start true and stay so while the keystore cannot be read.
+  isOn: boolean;
+  isLocked: boolean;
+  isAway: boolean;
+  isKeystoreFailed: boolean;
+  record: LockRecord | null;
+  load(): Promise<void>;
+  check(pin: string): Promise<PinResult>;
+  // These two resolve to whether the keystore took the change.
+  setPin(pin: string): Promise<boolean>;
+  turnOff(): Promise<boolean>;
+  leave(): void;
+  comeBack(): void;
+}
+
+export type LockStore = StoreApi<LockState>;
+
+export function isConcealed({ isOn, isLocked, isAway }: LockState): boolean {
+  return isLocked || (isOn && isAway);
+}
+
+function readClocks(): ClockReading {
+  return { wall: Date.now(), steady: performance.now() };
+}
+
+export function createLockStore(): LockStore {
+  const serial = createSerial();
+  let leftAt: ClockReading | null = null;
+
+  return createStore<LockState>((set, get) => {
+    async function keep(record: LockRecord): Promise<void> {
+      await storeLockRecord(record);
+      set({ record });
+    }
+
+    async function load(): Promise<void> {
+      const record = await readLockRecord();
+      if (record && isWaitOverlong(record, Date.now())) {
+        await keep(withFailures(record, record.failedCount, Date.now()));
+      } else {
+        set({ record });
+      }
+      const isOn = record !== null;
+      set({ isOn, isLocked: isOn && get().isLocked, isKeystoreFailed: false });
+    }
+
+    // The try is stored as wrong before it is checked, so quitting mid-check gains nothing.
+    async function check(pin: string): Promise<PinResult> {
+      const { record } = get();
+      if (!record) return "error";
+      if (waitLeftMs(record, Date.now()) > 0) return "waiting";
+      const failedCount = record.failedCount + 1;
+      await storeLockRecord(withFailures(record, failedCount, Date.now()));
+      const isRight = isSameHash(await hashPin(record.salt, pin), record.hash);
+      await keep(withFailures(record, isRight ? 0 : failedCount, Date.now()));
+      if (isRight) set({ isLocked: false });
+      return isRight ? "right" : "wrong";
+    }
+
+    function attempt(task: () => Promise<void>): Promise<boolean> {
+      return serial(task).then(
+        () => true,
+        () => false,
+      );
+    }
+
+    return {
+      isOn: true,
+      isLocked: true,
+      isAway: false,
+      isKeystoreFailed: false,
+      record: null,
+      async load() {
+        if (!(await attempt(load))) set({ isKeystoreFailed: true });
+      },
+      check: (pin) => serial(() => check(pin)).catch(() => "error"),
+      setPin: (pin) =>
+        attempt(async () => {
+          await keep(await createLockRecord(pin));
+          set({ isOn: true });
+        }),
+      turnOff: () =>
+        attempt(async () => {
+          await eraseLockRecord();
+          set({ isOn: false, isLocked: false, record: null });
+        }),
+      leave() {
+        leftAt ??= readClocks();
+        set({ isAway: true });
+      },
+      comeBack() {
+        const { isOn, isLocked, record } = get();
+        const isDue = isOn && !!leftAt && isAwayTooLong(leftAt, readClocks());
+        leftAt = null;
+        set({ isAway: false, isLocked: isLocked || isDue });
+        if (record && isWaitOverlong(record, Date.now())) void get().load();
+      },
+    };
+  });
+}

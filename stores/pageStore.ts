@@ -1,0 +1,193 @@
+import { createStore, type StoreApi } from "zustand";
+import { INK_COLORS, INK_WIDTHS } from "@/constants/ink";
+import { isWithinPageLimit } from "@/domain/ink/format";
+import {
+  type History,
+  startHistory,
+  withInk,
+  withRedo,
+  withUndo,
+} from "@/domain/ink/history";
+import { growSheet, sheetFor, WRITING_ROOM } from "@/domain/ink/sheet";
+import type { Database } from "@/services/database/database";
+import type { Day, Ink, Nib, Page, PageLook, Stroke } from "@/types/entry";
+import type { Size } from "@/types/geometry";
+import type { DaysStore } from "./daysStore";
+import { type LoadedPage, loadPage } from "./loadPage";
+import type { SaveStore } from "./saveStore";
+import type { SettingsStore } from "./settingsStore";
+
+const FIRST_NIB: Nib = {
+  tool: "pen",
+  color: INK_COLORS.black,
+  width: INK_WIDTHS.medium,
+};
+
+export interface PageState {
+  date: Day;
+  // While there is a problem the page is never edited or saved.
+  problem: string | null;
+  look: PageLook;
+  // What Page options chose, which outranks the defaults in Settings.
+  chosenLook: Partial<PageLook>;
+  history: History;
+  sheet: Size;
+  nib: Nib;
+  isPenDown: boolean;
+  isFull: boolean;
+  openToday(): Promise<void>;
+  replace(page: Page): void;
+  chooseNib(nib: Partial<Nib>): void;
+  chooseLook(look: Partial<PageLook>): void;
+  lowerPen(): void;
+  liftPen(ink: Ink): void;
+  whenPenIsUp(): Promise<void>;
+  undo(): void;
+  redo(): void;
+  clear(): void;
+}
+
+export type PageStore = StoreApi<PageState>;
+
+interface PageStoreParts {
+  database: Database;
+  settings: SettingsStore;
+  days: DaysStore;
+  saves: SaveStore;
+  now(): Date;
+}
+
+function defaultLook(settings: SettingsStore): PageLook {
+  const { defaultOrientation, defaultBackground } = settings.getState();
+  return { orientation: defaultOrientation, background: defaultBackground };
+}
+
+function laidOut(
+  look: PageLook,
+  strokes: readonly Stroke[],
+): Pick<PageState, "look" | "sheet"> {
+  return { look, sheet: sheetFor(look.orientation, strokes, WRITING_ROOM) };
+}
+
+// The open page: what Today shows and edits.
+export function createPageStore(parts: PageStoreParts): PageStore {
+  const { database, settings, days, saves, now } = parts;
+
+  const store = createStore<PageState>((set, get, api) => {
+    function start(strokes: readonly Stroke[], look: PageLook): void {
+      const history = startHistory(strokes);
+      set({ ...laidOut(look, strokes), history, isFull: false });
+    }
+
+    function open({ date, page, problem }: LoadedPage): void {
+      const { color, width } = page?.strokes.at(-1) ?? get().nib;
+      set({
+        date,
+        problem,
+        chosenLook: {},
+        nib: { tool: "pen", color, width },
+      });
+      start(page?.strokes ?? [], page?.look ?? defaultLook(settings));
+    }
+
+    function save(): void {
+      const { date, look, history } = get();
+      const { strokes } = history;
+      saves.getState().hold({ date, look, strokes, editedAt: +now() });
+      days.getState().mark(date, strokes.length > 0);
+    }
+
+    function edit(history: History): void {
+      const before = get().history.strokes.length;
+      if (history === get().history) return;
+      const added = history.strokes.slice(before);
+      const sheet = growSheet(get().sheet, added, WRITING_ROOM);
+      set({ history, sheet, isFull: false });
+      save();
+    }
+
+    function isOpenForOptions(): boolean {
+      days.getState().readClock();
+      return !get().problem && get().date === days.getState().today;
+    }
+
+    return {
+      date: days.getState().today,
+      problem: "This page has not loaded yet.",
+      ...laidOut(defaultLook(settings), []),
+      chosenLook: {},
+      history: startHistory([]),
+      nib: FIRST_NIB,
+      isPenDown: false,
+      isFull: false,
+
+      // The page in view stays, and takes ink, until the new one is read.
+      async openToday() {
+        days.getState().readClock();
+        const { today } = days.getState();
+        const isOpen = () => get().date === today && !get().problem;
+        if (isOpen()) return;
+        await get().whenPenIsUp();
+        await saves.getState().flush();
+        await database.read(async (sql) => {
+          const loaded = await loadPage(sql, saves, today);
+          if (!isOpen() && !get().isPenDown) open(loaded);
+        });
+        if (get().isPenDown) await get().openToday();
+      },
+      replace({ look, strokes }) {
+        set({ chosenLook: {} });
+        start(strokes, strokes.length > 0 ? look : defaultLook(settings));
+      },
+      chooseNib: (nib) => set({ nib: { ...get().nib, ...nib } }),
+      chooseLook(choice) {
+        if (!isOpenForOptions()) return;
+        const { look, chosenLook, history } = get();
+        set({
+          ...laidOut({ ...look, ...choice }, history.strokes),
+          chosenLook: { ...chosenLook, ...choice },
+        });
+        if (history.strokes.length > 0) save();
+      },
+      lowerPen: () => set({ isPenDown: true }),
+      liftPen(ink) {
+        if (!get().problem) {
+          const history = withInk(get().history, ink);
+          if (isWithinPageLimit(history.strokes)) edit(history);
+          else set({ isFull: true });
+        }
+        set({ isPenDown: false });
+      },
+      whenPenIsUp: () =>
+        new Promise((resolve) => {
+          if (!get().isPenDown) return resolve();
+          const stop = api.subscribe(({ isPenDown }) => {
+            if (isPenDown) return;
+            stop();
+            resolve();
+          });
+        }),
+      undo: () => edit(withUndo(get().history)),
+      redo: () => edit(withRedo(get().history)),
+      clear() {
+        if (!isOpenForOptions()) return;
+        start([], { ...defaultLook(settings), ...get().chosenLook });
+        get().chooseNib({ tool: "pen" });
+        save();
+        void saves.getState().flush();
+      },
+    };
+  });
+
+  // Until its first stroke a page follows the defaults.
+  settings.subscribe((current, previous) => {
+    const { history, chosenLook } = store.getState();
+    const isChanged =
+      current.defaultOrientation !== previous.defaultOrientation ||
+      current.defaultBackground !== previous.defaultBackground;
+    if (isChanged && history.strokes.length === 0) {
+      store.setState(laidOut({ ...defaultLook(settings), ...chosenLook }, []));
+    }
+  });
+  return store;
+}

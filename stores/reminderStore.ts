@@ -1,0 +1,76 @@
+import { createStore, type StoreApi } from "zustand";
+import { planReminders } from "@/domain/reminderPlan";
+import { createSerial } from "@/domain/serial";
+import { isWritten } from "@/domain/writtenDays";
+import {
+  askToNotify,
+  isAllowedToNotify,
+  scheduleReminders,
+} from "@/services/reminder/notifications";
+import type { Journal } from "./journal";
+
+interface ReminderState {
+  problem: "denied" | "failed" | null;
+  setOn(isOn: boolean): Promise<void>;
+  // Makes the system's schedule match the settings and the written days. Never rejects.
+  rebuild(): Promise<void>;
+}
+
+export type ReminderStore = StoreApi<ReminderState>;
+
+export function createReminderStore({
+  settings,
+  days,
+  now,
+}: Journal): ReminderStore {
+  const serial = createSerial();
+
+  const store = createStore<ReminderState>((set) => {
+    async function rebuild(): Promise<void> {
+      const { reminderOn, reminderTime, update } = settings.getState();
+      if (reminderOn && (await isAllowedToNotify())) {
+        const { writtenDays } = days.getState();
+        await scheduleReminders(
+          planReminders(now(), reminderTime, writtenDays),
+        );
+        return set({ problem: null });
+      }
+      await scheduleReminders([]);
+      if (!reminderOn) return;
+      set({ problem: "denied" });
+      await update({ reminderOn: false });
+    }
+
+    async function setOn(isOn: boolean): Promise<void> {
+      const isDenied = isOn && !(await askToNotify());
+      set({ problem: isDenied ? "denied" : null });
+      await settings.getState().update({ reminderOn: isOn && !isDenied });
+    }
+
+    const report = () => set({ problem: "failed" });
+    return {
+      problem: null,
+      setOn: (isOn) => setOn(isOn).catch(report),
+      rebuild: () => serial(rebuild).catch(report),
+    };
+  });
+
+  settings.subscribe((current, previous) => {
+    const isChanged =
+      current.reminderOn !== previous.reminderOn ||
+      current.reminderTime !== previous.reminderTime;
+    if (isChanged) void store.getState().rebuild();
+  });
+  // A download of years gone by changes nothing ahead.
+  days.subscribe(({ today, writtenDays }, previous) => {
+    const isChanged =
+      today !== previous.today ||
+      isWritten(writtenDays, today) !==
+        isWritten(previous.writtenDays, today) ||
+      writtenDays.at(-1) !== previous.writtenDays.at(-1);
+    if (isChanged && settings.getState().reminderOn) {
+      void store.getState().rebuild();
+    }
+  });
+  return store;
+}

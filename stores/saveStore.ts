@@ -1,0 +1,72 @@
+import { createStore, type StoreApi } from "zustand";
+import type { Draft } from "@/domain/entryRevision";
+import { createSerial } from "@/domain/serial";
+import type { Database } from "@/services/database/database";
+import { storeDraft } from "@/services/database/drafts";
+import type { Day } from "@/types/entry";
+import type { SettingsStore } from "./settingsStore";
+
+// Leaves the write time to finish within a second of the lift.
+const SAVE_DELAY_MS = 750;
+const RETRY_DELAY_MS = 2000;
+
+interface SaveState {
+  status: "saved" | "unsaved" | "failed";
+  saveCount: number;
+  // Keeps a page under its own date until it is stored. Further drafts never postpone the save.
+  hold(draft: Draft): void;
+  heldDraft(date: Day): Draft | undefined;
+  // Saves now. A failure shows in `status` and is retried.
+  flush(): Promise<void>;
+}
+
+export type SaveStore = StoreApi<SaveState>;
+
+export function createSaveStore(
+  database: Database,
+  settings: SettingsStore,
+): SaveStore {
+  const drafts = new Map<Day, Draft>();
+  const serial = createSerial();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  // The draft is taken inside the transaction, so an older one never lands on top of a download.
+  async function save(date: Day): Promise<void> {
+    const saved = await database.write(async (sql) => {
+      const draft = drafts.get(date)!;
+      await storeDraft(sql, draft, settings.getState().syncOn);
+      return draft;
+    });
+    if (drafts.get(date) === saved) drafts.delete(date);
+  }
+
+  return createStore<SaveState>((set, get) => {
+    async function saveAll(): Promise<void> {
+      if (drafts.size === 0) return;
+      const results = await Promise.allSettled([...drafts.keys()].map(save));
+      if (results.some(({ status }) => status === "rejected")) {
+        timer ??= setTimeout(get().flush, RETRY_DELAY_MS);
+        set({ status: "failed" });
+      } else {
+        const status = drafts.size > 0 ? "unsaved" : "saved";
+        set({ status, saveCount: get().saveCount + 1 });
+      }
+    }
+
+    return {
+      status: "saved",
+      saveCount: 0,
+      hold(draft) {
+        drafts.set(draft.date, draft);
+        timer ??= setTimeout(get().flush, SAVE_DELAY_MS);
+        if (get().status === "saved") set({ status: "unsaved" });
+      },
+      heldDraft: (date) => drafts.get(date),
+      flush() {
+        clearTimeout(timer);
+        timer = undefined;
+        return serial(saveAll);
+      },
+    };
+  });
+}

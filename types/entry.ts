@@ -1,0 +1,77 @@
+import { z } from "zod";
+
+export const orientationSchema = z.enum(["portrait", "landscape"]);
+export const backgroundSchema = z.enum(["blank", "ruled", "dotted"]);
+export const syncStateSchema = z.enum([
+  "local",
+  "pending",
+  "synced",
+  "conflict",
+]);
+
+export const nibSchema = z.object({
+  tool: z.enum(["pen", "eraser"]),
+  color: z.string().regex(/^#[0-9a-f]{6}$/i),
+  width: z.number().min(1).max(6),
+});
+
+export const pageLookSchema = z.object({
+  orientation: orientationSchema,
+  background: backgroundSchema,
+});
+
+// Millisecond UTC times have one length, so they order as plain strings.
+export const instantSchema = z.iso.datetime({ precision: 3 });
+
+// What a day holds, the same on every device. The strokes are in the stored format.
+export const entryContentSchema = pageLookSchema.extend({
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  deleted: z.boolean(),
+  strokes: z.string(),
+});
+
+export const daySchema = z.iso.date();
+
+// A local calendar date, YYYY-MM-DD.
+export type Day = z.infer<typeof daySchema>;
+export type Orientation = z.infer<typeof orientationSchema>;
+export type Background = z.infer<typeof backgroundSchema>;
+export type SyncState = z.infer<typeof syncStateSchema>;
+export type Nib = z.infer<typeof nibSchema>;
+export type PageLook = z.infer<typeof pageLookSchema>;
+export type EntryContent = z.infer<typeof entryContentSchema>;
+
+// Page units, pressure from 0 to 1, and milliseconds since the stroke began.
+export interface Point {
+  x: number;
+  y: number;
+  p: number;
+  t: number;
+}
+
+// A stroke that has no place on a page yet.
+export interface Ink extends Nib {
+  points: Point[];
+}
+
+export interface Stroke extends Ink {
+  seq: number;
+}
+
+export interface Page {
+  date: Day;
+  look: PageLook;
+  strokes: readonly Stroke[];
+}
+
+// The spec's Entry as a row.
+export interface Entry extends EntryContent {
+  date: Day;
+  syncState: SyncState;
+  cloudChangeTag: string | null;
+  // Whether the cloud has known this page, which decides if clearing it may clear other devices.
+  isShared: boolean;
+}
+
+export type EntryHead = Omit<Entry, "strokes">;

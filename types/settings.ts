@@ -1,0 +1,16 @@
+import { z } from "zod";
+import { backgroundSchema, instantSchema, orientationSchema } from "./entry";
+
+// A missing or unreadable value takes its default, so zoom and sync start off.
+export const settingsSchema = z.object({
+  defaultOrientation: orientationSchema.catch("portrait"),
+  defaultBackground: backgroundSchema.catch("blank"),
+  allowZoom: z.boolean().catch(false),
+  reminderOn: z.boolean().catch(false),
+  reminderTime: z.iso.time({ precision: -1 }).catch("20:00"),
+  syncOn: z.boolean().catch(false),
+  lastSyncAt: instantSchema.nullable().catch(null),
+  settingsVersion: z.int().catch(1),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
