@@ -4,7 +4,7 @@ import type { Day } from "@/types/entry";
 import { type Month, noonOf, shiftDay } from "./days";
 import { isWritten, type WrittenDays } from "./writtenDays";
 
-// Every month gets six rows, so that nothing moves when the month changes.
+// Enough for any month; the last rows may be empty.
 const WEEKS_SHOWN = 6;
 
 export interface GridDay {

@@ -1,0 +1,51 @@
+// Reaches the app's database in the browser's file system, from a page of the same origin that is not the app.
+
+// SQLite's files sit in a pool, each behind a header that starts with its name.
+const HEADER_BYTES = 4096;
+
+async function findDatabaseFile() {
+  const root = await navigator.storage.getDirectory();
+  const pool = await root.getDirectoryHandle("expo-sqlite");
+  for await (const handle of pool.values()) {
+    const header = await (await handle.getFile()).slice(0, 512).text();
+    if (header.split("\0")[0].endsWith("journal.db")) return handle;
+  }
+}
+
+async function leaveApp(page, url) {
+  await page.goto(`${url}/metadata.json`);
+  return page.evaluateHandle(findDatabaseFile);
+}
+
+export async function readDatabase(page, url) {
+  const file = await leaveApp(page, url);
+  const dataUrl = await file.evaluate(async (handle, start) => {
+    const reader = new FileReader();
+    reader.readAsDataURL((await handle.getFile()).slice(start));
+    await new Promise((resolve) => (reader.onload = resolve));
+    return reader.result;
+  }, HEADER_BYTES);
+  return Buffer.from(dataUrl.split(",")[1], "base64");
+}
+
+export async function writeDatabase(page, url, bytes) {
+  const file = await leaveApp(page, url);
+  await page.route("**/seed", (route) => route.fulfill({ body: bytes }), {
+    times: 1,
+  });
+  await file.evaluate(async (handle, start) => {
+    const data = await (await fetch("/seed")).blob();
+    // The app's worker lets go of the file a moment after its page has gone.
+    for (let tries = 0; ; tries++) {
+      try {
+        const stream = await handle.createWritable({ keepExistingData: true });
+        await stream.truncate(start);
+        await stream.write({ type: "write", position: start, data });
+        return await stream.close();
+      } catch (error) {
+        if (tries === 100) throw error;
+        await new Promise((resolve) => setTimeout(resolve, 50));
+      }
+    }
+  }, HEADER_BYTES);
+}

@@ -1,0 +1,201 @@
+import { TODAY, wait } from "@/testing/device";
+import { contentOf, dash } from "@/testing/ink";
+import { insertEntry, runOfDays } from "@/testing/journalFile";
+import { failWith, holdNext } from "@/testing/linkFaults";
+import { syncedPair } from "@/testing/syncedPair";
+import { CloudError } from "@/types/cloud";
+
+let cloud, a, b, settle;
+beforeEach(async () => ({ cloud, a, b, settle } = await syncedPair()));
+
+const countCalls = (device, name) =>
+  device.link.calls.filter((call) => call === name).length;
+
+async function giveThirtyDays(device) {
+  await device.sync.turnOff();
+  runOfDays("2026-03-03", 30).forEach((entry) =>
+    insertEntry(device.disk.database, entry),
+  );
+  await device.launch();
+  await device.sync.turnOn();
+}
+
+test("a save is followed by a fetch and then the upload", async () => {
+  a.link.calls.length = 0;
+  a.draw(100);
+  await wait(1000);
+  expect(a.link.calls).toEqual(["identityAvailable", "listChanges", "put"]);
+  expect([a.sync.status, a.settings.lastSyncAt]).toEqual([
+    "upToDate",
+    "2026-03-04T11:00:00.750Z",
+  ]);
+});
+
+test("writing offline queues, and syncs on reconnecting", async () => {
+  a.setOffline(true);
+  a.draw(100);
+  await wait(60_000);
+  expect([a.sync.status, a.queue().length]).toEqual(["waiting", 1]);
+  a.setOffline(false);
+  await wait(0);
+  expect([a.sync.status, cloud.records.size]).toEqual(["upToDate", 1]);
+});
+
+test("a slow cloud reads as waiting", async () => {
+  const release = holdNext(a.link, "listChanges");
+  void a.sync.run();
+  await wait(8000);
+  expect(a.sync.status).toBe("waiting");
+  release();
+  await wait(0);
+  expect(a.sync.status).toBe("upToDate");
+});
+
+test("signed out, everything stays local", async () => {
+  cloud.identity = null;
+  a.draw(100);
+  await wait(5000);
+  expect([a.sync.status, a.storedRows(), cloud.records.size]).toEqual([
+    "signedOut",
+    [100],
+    0,
+  ]);
+});
+
+test("retries are counted and back off", async () => {
+  failWith(a.link, "put", new CloudError("failed"));
+  a.draw(100);
+  await wait(750 + 2000 + 4000 + 7999);
+  expect([a.sync.status, a.queue()[0].attempts]).toEqual(["error", 3]);
+  a.link.before = null;
+  await wait(1);
+  expect(a.sync.status).toBe("upToDate");
+});
+
+test("a day that keeps failing holds up no other", async () => {
+  a.link.before = (name, date) => {
+    if (name === "put" && date === "2026-02-02") throw new CloudError("failed");
+  };
+  await giveThirtyDays(a);
+  await wait(3000);
+  expect([cloud.records.size, a.sync.status]).toEqual([29, "error"]);
+});
+
+test("nothing is asked of the cloud before its retry-after, and a full cloud says so", async () => {
+  failWith(a.link, "put", new CloudError("full", 60_000));
+  a.draw(100);
+  await wait(1000);
+  expect(a.sync).toMatchObject({ status: "error", problem: "full" });
+  a.link.before = null;
+  a.link.calls.length = 0;
+  await a.sync.run();
+  await wait(59_000);
+  expect(a.link.calls).toEqual([]);
+  await wait(1000);
+  expect(a.sync).toMatchObject({ status: "upToDate", problem: null });
+});
+
+test.each(["get", "put"])(
+  "turning sync off while a %s is in flight changes no entry",
+  async (name) => {
+    const release = holdNext(a.link, name, "after");
+    if (name === "get") cloud.plant("2026-03-01", contentOf([dash(7)]));
+    a.draw(100);
+    await wait(1000);
+    const before = a.disk.all("select * from entries");
+    await a.sync.turnOff();
+    a.link.calls.length = 0;
+    release();
+    await wait(600_000);
+    expect(a.disk.all("select * from entries")).toEqual(before);
+    expect(a.link.calls).toEqual([]);
+  },
+);
+
+test("turning sync on uploads all, and a download resumes after a restart", async () => {
+  cloud.pageSize = 7;
+  await giveThirtyDays(a);
+  expect(cloud.records.size).toBe(30);
+  b.link.before = () => countCalls(b, "get") > 10 && new Promise(() => {});
+  void b.sync.run();
+  await wait(0);
+  b.link.before = null;
+  await b.launch();
+  await settle(b);
+  expect([b.writtenDays.length, countCalls(b, "get")]).toEqual([30, 31]);
+});
+
+test("an expired token costs one listing and no transfers", async () => {
+  await giveThirtyDays(a);
+  cloud.expireTokens();
+  a.link.calls.length = 0;
+  await a.sync.run();
+  expect(a.link.calls).toEqual([
+    "identityAvailable",
+    "listChanges",
+    "listChanges",
+  ]);
+  expect(a.sync.status).toBe("upToDate");
+});
+
+test.each(["missing", "present"])(
+  "a cloud that comes back empty (zone %s) deletes nothing and is filled again",
+  async (zone) => {
+    await giveThirtyDays(a);
+    await settle();
+    cloud.empty(zone);
+    await settle();
+    expect([
+      a.writtenDays.length,
+      b.writtenDays.length,
+      cloud.records.size,
+    ]).toEqual([30, 30, 30]);
+  },
+);
+
+test.each([
+  ["deletedByUser", () => cloud.empty("deletedByUser")],
+  [
+    "accountChanged",
+    () => {
+      cloud.empty();
+      cloud.identity = "second-account";
+    },
+  ],
+])(
+  "on %s sync turns off, says why and sends nothing until turned on again",
+  async (problem, happen) => {
+    a.draw(100);
+    await settle(a);
+    happen();
+    a.draw(200);
+    await settle(a);
+    await a.launch();
+    await settle(a);
+    expect([
+      a.settings.syncOn,
+      a.sync.problem,
+      a.storedRows(),
+      cloud.records.size,
+    ]).toEqual([false, problem, [100, 200], 0]);
+    await a.sync.turnOn();
+    expect([a.sync.status, a.sync.problem, cloud.records.size]).toEqual([
+      "upToDate",
+      null,
+      1,
+    ]);
+  },
+);
+
+test("a clear made under one account does not clear another account's page", async () => {
+  a.draw(100);
+  await settle(a);
+  a.page.clear();
+  await settle(a);
+  await a.sync.turnOff();
+  cloud.empty();
+  cloud.identity = "second-account";
+  cloud.plant(TODAY, contentOf([dash(7)]));
+  await a.sync.turnOn();
+  expect(a.shownRows).toEqual([7]);
+});

@@ -1,0 +1,73 @@
+// Makes and reads journal databases outside the app.
+import {
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { Database } from "node-sqlite3-wasm";
+import { shiftDay } from "@/domain/days";
+import { contentOf, dash } from "./ink";
+
+const MIGRATIONS = "services/database/migrations";
+
+// Runs `task` on a copy of a database, and returns its result and the bytes after it.
+export function withDatabase(bytes, task) {
+  const folder = mkdtempSync(path.join(tmpdir(), "journal-"));
+  const file = path.join(folder, "journal.db");
+  writeFileSync(file, bytes);
+  const database = new Database(file);
+  try {
+    const result = task(database);
+    return { result, bytes: readFileSync(file) };
+  } finally {
+    database.close();
+    rmSync(folder, { recursive: true });
+  }
+}
+
+export function insertEntry(database, { date, inks = [dash(100)], ...fields }) {
+  const row = {
+    date,
+    syncState: "local",
+    isShared: 0,
+    ...contentOf(inks, fields),
+  };
+  const names = Object.keys(row);
+  database.run(
+    `insert into entries (${names.join()}) values (${names.map(() => "?").join()})`,
+    Object.values(row),
+  );
+}
+
+export function journalBytes(entries, settings = {}) {
+  const migrations = readdirSync(MIGRATIONS).filter((name) =>
+    name.endsWith(".sql"),
+  );
+  return withDatabase(Buffer.alloc(0), (database) => {
+    database.exec("begin");
+    for (const name of migrations) {
+      database.exec(readFileSync(path.join(MIGRATIONS, name), "utf8"));
+    }
+    database.exec(`pragma user_version = ${migrations.length}`);
+    entries.forEach((entry) => insertEntry(database, entry));
+    for (const [name, value] of Object.entries(settings)) {
+      database.run("insert into settings values (?, ?)", [
+        name,
+        JSON.stringify(value),
+      ]);
+    }
+    database.exec("commit");
+  }).bytes;
+}
+
+// `count` entries on consecutive days, the last on `last`.
+export function runOfDays(last, count, fields = {}) {
+  return Array.from({ length: count }, (_, index) => ({
+    date: shiftDay(last, index + 1 - count),
+    ...fields,
+  }));
+}
