@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { seeded } from "@/testing/seeded";
 import { dayOf, lookBackDays, shiftDay } from "./days";
 import { streakOf } from "./streak";

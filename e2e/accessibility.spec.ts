@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import { TODAY } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { tour } from "./support/tour";

@@ -110,11 +110,12 @@ export function createLockStore(): LockStore {
         set({ isAway: true });
       },
       comeBack() {
-        const { isOn, isLocked, record } = get();
+        const { isOn, isLocked, isKeystoreFailed, record } = get();
         const isDue = isOn && !!leftAt && isAwayTooLong(leftAt, readClocks());
         leftAt = null;
         set({ isAway: false, isLocked: isLocked || isDue });
-        if (record && isWaitOverlong(record, Date.now())) void get().load();
+        const isClockBack = record && isWaitOverlong(record, Date.now());
+        if (isKeystoreFailed || isClockBack) void get().load();
       },
     };
   });

@@ -1,6 +1,6 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { dayOf } from "@/domain/days";
-import { Device, useFakeClock, wait } from "@/testing/device";
+import { Device, startFakeClock, wait } from "@/testing/device";
 import { rowsOf } from "@/testing/ink";
 import { seeded } from "@/testing/seeded";
 
@@ -135,7 +135,7 @@ test("what reopens is what was last shown and saved", async () => {
   );
   await fc.assert(
     fc.asyncProperty(steps, async (script) => {
-      useFakeClock();
+      startFakeClock();
       const device = await new Device().launch();
       const model = new Model();
       for (const [name, row] of [...script, ["pause"], ["restart"]]) {

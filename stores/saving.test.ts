@@ -1,12 +1,12 @@
 import { encodeStrokes, MAX_PAGE_BYTES } from "@/domain/ink/format";
-import { Device, TODAY, useFakeClock, wait } from "@/testing/device";
+import { Device, TODAY, startFakeClock, wait } from "@/testing/device";
 import { writeWords } from "@/testing/handwriting";
 import { capture, dash, rowsOf } from "@/testing/ink";
 import { insertEntry } from "@/testing/journalFile";
 
 let device;
 beforeEach(async () => {
-  useFakeClock();
+  startFakeClock();
   device = await new Device().launch();
 });
 

@@ -7,7 +7,7 @@ import { Disk } from "./sqlite";
 
 export const TODAY = "2026-03-04";
 
-export function useFakeClock() {
+export function startFakeClock() {
   jest.useFakeTimers({ now: new Date(`${TODAY}T12:00`) });
   jest.clearAllTimers();
 }

@@ -101,7 +101,7 @@ export function writeWords({
 // A full sheet of small cursive: about 55,000 samples.
 export function writeDensePage(seed = 1) {
   const text = Array(12).fill(PROSE.replaceAll("  ", " ")).join(" ");
-  const options = { size: 1.7, lineHeight: 54, top: 60, samplesPerStep: 6 };
+  const options = { size: 2, lineHeight: 76, top: 70, samplesPerStep: 11 };
   return writeWords({ text, seed, ...options }).filter(([{ y }]) => y < 1380);
 }
 

@@ -48,7 +48,7 @@ export function journalBytes(entries, settings = {}) {
     name.endsWith(".sql"),
   );
   return withDatabase(Buffer.alloc(0), (database) => {
-    database.exec("begin");
+    database.exec("pragma page_size = 16384; begin");
     for (const name of migrations) {
       database.exec(readFileSync(path.join(MIGRATIONS, name), "utf8"));
     }

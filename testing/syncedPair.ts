@@ -1,9 +1,9 @@
 import { CloudStandIn } from "./cloudStandIn";
-import { Device, useFakeClock, wait } from "./device";
+import { Device, startFakeClock, wait } from "./device";
 
 // Two devices on one cloud, with sync on.
 export async function syncedPair() {
-  useFakeClock();
+  startFakeClock();
   const cloud = new CloudStandIn();
   const [a, b] = [new Device(cloud.connect()), new Device(cloud.connect())];
   for (const device of [a, b]) {

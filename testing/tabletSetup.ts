@@ -1,0 +1,21 @@
+import "react-native-gesture-handler/jestSetup";
+
+const mockSystem = () => jest.requireActual("./fakeSystem");
+
+jest.mock("expo-secure-store", () => mockSystem().secureStore);
+jest.mock("expo-crypto", () => mockSystem().crypto);
+jest.mock("expo-notifications", () => mockSystem().notifications);
+jest.mock("expo-sqlite", () => ({
+  openDatabaseAsync: async () => mockSystem().system.disk.connect(),
+}));
+jest.mock("@react-native-community/netinfo", () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/src/mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);

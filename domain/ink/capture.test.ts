@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { distanceToSegment } from "@/domain/geometry";
 import { line, writeDensePage } from "@/testing/handwriting";
 import { capture } from "@/testing/ink";

@@ -78,7 +78,7 @@ export class StrokeCapture {
     const { points } = this.ink;
     const from = points[points.length - 2];
     if (distance(from, to) === 0) return false;
-    const bulge = greatestBulge(points[points.length - 3] ?? from, from, to);
+    const bulge = greatestBulge(points[points.length - 3], from, to);
     const drift = Math.min(MAX_THINNED_DRIFT, MAX_CURVE_ERROR - bulge);
     return (
       this.thinned.length <= MAX_THINNED_SAMPLES &&

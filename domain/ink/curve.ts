@@ -31,75 +31,73 @@ export function nibRadius({ tool, width }: Nib, pressure: number): number {
   return (width * UNITS_PER_POINT * share) / 2;
 }
 
-// The Bézier handle leaving `at` for `next`: centripetal Catmull-Rom, capped so that a segment bulges at most an eighth of its length.
-function handleAt(before: Point, at: Point, next: Point): Position {
-  const dx = next.x - at.x;
-  const dy = next.y - at.y;
-  const behind = distance(before, at);
-  if (behind === 0) return { x: dx / 3, y: dy / 3 };
-  const ahead = distance(at, next);
-  const weight = Math.min(1 / (1 + Math.sqrt(ahead / behind)), 0.5) / 3;
-  const stretch = ahead / behind;
+// The straight way from one point to the next, as a unit direction and a length.
+interface Chord extends Position {
+  length: number;
+  rootLength: number;
+}
+
+const NO_CHORD: Chord = { x: 0, y: 0, length: 0, rootLength: 0 };
+
+function chordOf(from: Point | undefined, to: Point | undefined): Chord {
+  const length = from && to ? distance(from, to) : 0;
+  if (!from || !to || length === 0) return NO_CHORD;
   return {
-    x: (dx + (at.x - before.x) * stretch) * weight,
-    y: (dy + (at.y - before.y) * stretch) * weight,
+    x: (to.x - from.x) / length,
+    y: (to.y - from.y) / length,
+    length,
+    rootLength: Math.sqrt(length),
   };
 }
 
-// How far a handle points to one side of the chord from `start` to `end`.
-function sideways(handle: Position, start: Point, end: Point): number {
-  const cross = handle.x * (end.y - start.y) - handle.y * (end.x - start.x);
-  return cross / distance(start, end);
+// A chord's Bézier handle, pointing forward, at the end that it shares with `neighbour`.
+// Centripetal Catmull-Rom, capped so that the curve bulges at most an eighth of the chord.
+function handleOf(chord: Chord, neighbour: Chord): Position {
+  const { x, y, rootLength } = neighbour === NO_CHORD ? chord : neighbour;
+  const share = rootLength / (rootLength + chord.rootLength);
+  const reach = (chord.length * (share < 0.5 ? share : 0.5)) / 3;
+  return { x: (chord.x + x) * reach, y: (chord.y + y) * reach };
 }
 
-// The furthest that a segment can stray from its chord, whichever point comes after it.
-export function greatestBulge(before: Point, start: Point, end: Point): number {
-  const out = sideways(handleAt(before, start, end), start, end);
-  return (4 / 9) * (Math.abs(out) + distance(start, end) / 6);
+// The furthest that the curve can stray from a chord, whichever point comes after it.
+export function greatestBulge(
+  before: Point | undefined,
+  start: Point,
+  end: Point,
+): number {
+  const chord = chordOf(start, end);
+  const out = handleOf(chord, chordOf(before, start));
+  const outSide = out.x * chord.y - out.y * chord.x;
+  return (4 / 9) * (Math.abs(outSide) + chord.length / 6);
 }
 
-function traceSegment(
+// Adds the curve from the last disc to `end`.
+function traceCurve(
   discs: Disc[],
-  ink: Ink,
-  index: number,
+  end: Disc,
+  chord: Chord,
+  out: Position,
+  into: Position,
   tolerance: number,
 ): void {
-  const { points } = ink;
-  const start = points[index];
-  const end = points[index + 1];
-  const startRadius = nibRadius(ink, start.p);
-  const endRadius = nibRadius(ink, end.p);
-  if (start.x === end.x && start.y === end.y) {
-    const last = discs[discs.length - 1];
-    last.radius = Math.max(last.radius, endRadius);
-    return;
-  }
-
-  const out = handleAt(points[Math.max(index - 1, 0)], start, end);
-  const after = points[Math.min(index + 2, points.length - 1)];
-  const back = handleAt(after, end, start);
-  const dx = end.x - start.x;
-  const dy = end.y - start.y;
-  const outSide = sideways(out, start, end);
-  const backSide = sideways(back, start, end);
-  const bend = Math.max(
-    Math.abs(backSide - 2 * outSide),
-    Math.abs(outSide - 2 * backSide),
-  );
+  const outSide = out.x * chord.y - out.y * chord.x;
+  const intoSide = into.x * chord.y - into.y * chord.x;
+  const bend =
+    1.5 * Math.abs(outSide + intoSide) + Math.abs(outSide - intoSide) / 2;
   const steps = Math.ceil(Math.sqrt((0.75 * bend) / tolerance));
-
+  const start = discs[discs.length - 1];
   for (let step = 1; step < steps; step++) {
     const t = step / steps;
     const outWeight = 3 * (1 - t) * (1 - t) * t;
-    const backWeight = 3 * (1 - t) * t * t;
-    const endWeight = backWeight + t * t * t;
+    const intoWeight = 3 * (1 - t) * t * t;
+    const along = (intoWeight + t * t * t) * chord.length;
     discs.push({
-      x: start.x + out.x * outWeight + back.x * backWeight + dx * endWeight,
-      y: start.y + out.y * outWeight + back.y * backWeight + dy * endWeight,
-      radius: startRadius + (endRadius - startRadius) * t,
+      x: start.x + out.x * outWeight - into.x * intoWeight + chord.x * along,
+      y: start.y + out.y * outWeight - into.y * intoWeight + chord.y * along,
+      radius: start.radius + (end.radius - start.radius) * t,
     });
   }
-  discs.push({ x: end.x, y: end.y, radius: endRadius });
+  discs.push(end);
 }
 
 // The smooth line through a span's points, as straight steps that stray from it by at most `tolerance` units.
@@ -107,10 +105,21 @@ export function traceCentreLine(
   { ink, from, to }: Span,
   tolerance: number,
 ): Disc[] {
-  const { x, y, p } = ink.points[from];
-  const discs = [{ x, y, radius: nibRadius(ink, p) }];
-  for (let index = from; index < to; index++) {
-    traceSegment(discs, ink, index, tolerance);
+  const { points } = ink;
+  const first = points[from];
+  const discs = [{ x: first.x, y: first.y, radius: nibRadius(ink, first.p) }];
+  let behind = chordOf(points[from - 1], first);
+  let chord = chordOf(first, points[from + 1]);
+  for (let index = from + 1; index <= to; index++) {
+    const point = points[index];
+    const ahead = chordOf(point, points[index + 1]);
+    if (chord !== NO_CHORD) {
+      const end = { x: point.x, y: point.y, radius: nibRadius(ink, point.p) };
+      const out = handleOf(chord, behind);
+      traceCurve(discs, end, chord, out, handleOf(chord, ahead), tolerance);
+    }
+    behind = chord;
+    chord = ahead;
   }
   return discs;
 }
@@ -121,17 +130,18 @@ export function boxAround({ ink, from, to }: Span): Box {
   let { x: left, y: top } = points[from];
   let right = left;
   let bottom = top;
-  let longestStep = 0;
+  let longestSquare = 0;
   for (let index = from + 1; index <= to; index++) {
     const { x, y } = points[index];
     if (x < left) left = x;
     if (x > right) right = x;
     if (y < top) top = y;
     if (y > bottom) bottom = y;
-    const step = distance(points[index - 1], points[index]);
-    if (step > longestStep) longestStep = step;
+    const before = points[index - 1];
+    const square = (x - before.x) ** 2 + (y - before.y) ** 2;
+    if (square > longestSquare) longestSquare = square;
   }
-  const margin = nibRadius(ink, 1) + longestStep / 8;
+  const margin = nibRadius(ink, 1) + Math.sqrt(longestSquare) / 8;
   return {
     left: left - margin,
     top: top - margin,

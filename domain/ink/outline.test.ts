@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { distance } from "@/domain/geometry";
 import { capture, PEN } from "@/testing/ink";
 import { seeded } from "@/testing/seeded";

@@ -1,103 +1,160 @@
-import { cellsUnder, distance, distanceToSegment } from "@/domain/geometry";
-import type { Ink } from "@/types/entry";
-import type { Position } from "@/types/geometry";
-import { type Disc, traceCentreLine, wholeSpan } from "./curve";
+import {
+  cellsUnder,
+  distance,
+  distanceToSegment,
+  isOverlapping,
+} from "@/domain/geometry";
+import type { Ink, Point } from "@/types/entry";
+import type { Box, Position } from "@/types/geometry";
+import {
+  boxAround,
+  type Disc,
+  nibRadius,
+  traceCentreLine,
+  wholeSpan,
+} from "./curve";
 
 const TRACE_TOLERANCE = 0.05;
-const PROBE_SPACING = 0.4;
 const CELL_SIZE = 32;
 
-interface Sweep {
-  from: Disc;
-  to: Disc;
+// A speck of ink smaller than this may go unnoticed.
+const PROBE_SPACING = 0.4;
+
+// The ground that one eraser stroke cleared: its straight steps, filed under the grid cells that they touch.
+interface Swath {
+  box: Box;
+  radius: number;
+  cells: Map<number, [Position, Position][]>;
 }
 
-// Eraser sweeps, filed under the grid cells that they touch.
-type SweepGrid = Map<number, Sweep[]>;
+const knownSwaths = new WeakMap<Point[], Swath>();
 
 function cellKey(column: number, row: number): number {
   return row * 1024 + column;
 }
 
-// The stroke's centre line in steps no longer than `spacing`.
-function walk(ink: Ink, spacing: number): Disc[] {
-  return traceCentreLine(wholeSpan(ink), TRACE_TOLERANCE).flatMap(
-    (to, index, discs) => {
-      const from = discs[Math.max(index - 1, 0)];
-      const count = Math.max(Math.ceil(distance(from, to) / spacing), 1);
-      return Array.from({ length: count }, (_, step) => {
-        const share = (step + 1) / count;
-        return {
-          x: from.x + (to.x - from.x) * share,
-          y: from.y + (to.y - from.y) * share,
-          radius: from.radius + (to.radius - from.radius) * share,
-        };
+// Visits discs along a stroke. `visit` says how far to go on, or 0 to stop. Returns whether the end was reached.
+function walk(ink: Ink, visit: (disc: Disc) => number): boolean {
+  const discs = traceCentreLine(wholeSpan(ink), TRACE_TOLERANCE);
+  let along = 0;
+  for (let index = 1; index < discs.length; index++) {
+    const from = discs[index - 1];
+    const to = discs[index];
+    const length = distance(from, to);
+    while (along < length) {
+      const share = along / length;
+      const advance = visit({
+        x: from.x + (to.x - from.x) * share,
+        y: from.y + (to.y - from.y) * share,
+        radius: from.radius + (to.radius - from.radius) * share,
       });
-    },
+      if (advance === 0) return false;
+      along += advance;
+    }
+    along -= length;
+  }
+  return visit(discs[discs.length - 1]) > 0;
+}
+
+function swathOf(eraser: Ink): Swath {
+  const known = knownSwaths.get(eraser.points);
+  if (known) return known;
+  const span = wholeSpan(eraser);
+  const radius = nibRadius(eraser, 1);
+  const cells: Swath["cells"] = new Map();
+  traceCentreLine(span, TRACE_TOLERANCE).forEach((to, index, discs) => {
+    const from = discs[index - 1] ?? to;
+    const box = {
+      left: Math.min(from.x, to.x) - radius,
+      top: Math.min(from.y, to.y) - radius,
+      right: Math.max(from.x, to.x) + radius,
+      bottom: Math.max(from.y, to.y) + radius,
+    };
+    for (const { x, y } of cellsUnder(box, CELL_SIZE)) {
+      const steps = cells.get(cellKey(x, y)) ?? [];
+      steps.push([from, to]);
+      cells.set(cellKey(x, y), steps);
+    }
+  });
+  const swath = { box: boxAround(span), radius, cells };
+  knownSwaths.set(eraser.points, swath);
+  return swath;
+}
+
+// How far inside erased ground a spot lies; negative outside it.
+function depthIn(swaths: Swath[], at: Position): number {
+  const key = cellKey(
+    Math.floor(at.x / CELL_SIZE),
+    Math.floor(at.y / CELL_SIZE),
+  );
+  let depth = -1;
+  for (const { radius, cells } of swaths) {
+    for (const step of cells.get(key) ?? []) {
+      depth = Math.max(depth, radius - distanceToSegment(at, step[0], step[1]));
+    }
+  }
+  return depth;
+}
+
+// Splits a square that no single step covers, since neighbouring steps may cover it between them.
+function isSquareErased(
+  swaths: Swath[],
+  disc: Disc,
+  centre: Position,
+  side: number,
+): boolean {
+  const reach = side / Math.SQRT2;
+  const isSmallest = side <= PROBE_SPACING;
+  if (distance(centre, disc) > disc.radius + (isSmallest ? 0 : reach))
+    return true;
+  const depth = depthIn(swaths, centre);
+  if (isSmallest || depth >= reach) return depth >= 0;
+  const offsets = [-side / 4, side / 4];
+  return offsets.every((dx) =>
+    offsets.every((dy) =>
+      isSquareErased(
+        swaths,
+        disc,
+        { x: centre.x + dx, y: centre.y + dy },
+        side / 2,
+      ),
+    ),
   );
 }
 
-function addSweeps(grid: SweepGrid, eraser: Ink): void {
-  walk(eraser, CELL_SIZE).forEach((to, index, discs) => {
-    const from = discs[Math.max(index - 1, 0)];
-    const box = {
-      left: Math.min(from.x, to.x) - to.radius,
-      top: Math.min(from.y, to.y) - to.radius,
-      right: Math.max(from.x, to.x) + to.radius,
-      bottom: Math.max(from.y, to.y) + to.radius,
-    };
-    for (const cell of cellsUnder(box, CELL_SIZE)) {
-      const key = cellKey(cell.x, cell.y);
-      const sweeps = grid.get(key) ?? [];
-      sweeps.push({ from, to });
-      grid.set(key, sweeps);
-    }
+function isStartErased(ink: Ink, swaths: Swath[]): boolean {
+  return depthIn(swaths, ink.points[0]) >= 0;
+}
+
+function isWhollyErased(ink: Ink, swaths: Swath[]): boolean {
+  const box = boxAround(wholeSpan(ink));
+  const near = swaths.filter((swath) => isOverlapping(swath.box, box));
+  const widest = nibRadius(ink, 1);
+  return walk(ink, (disc) => {
+    const depth = depthIn(near, disc);
+    const isErased =
+      depth >= disc.radius || isSquareErased(near, disc, disc, 2 * disc.radius);
+    return isErased ? Math.max(depth - widest, disc.radius / 2) : 0;
   });
 }
 
-function isInsideOneSweep(
-  grid: SweepGrid,
-  at: Position,
-  radius: number,
+function isEveryPenStroke(
+  strokes: readonly Ink[],
+  isErased: (ink: Ink, laterSwaths: Swath[]) => boolean,
 ): boolean {
-  const sweeps = grid.get(
-    cellKey(Math.floor(at.x / CELL_SIZE), Math.floor(at.y / CELL_SIZE)),
-  );
-  return !!sweeps?.some(
-    ({ from, to }) => distanceToSegment(at, from, to) + radius <= to.radius,
-  );
-}
-
-function isErased(grid: SweepGrid, disc: Disc): boolean {
-  if (isInsideOneSweep(grid, disc, disc.radius)) return true;
-  // Neighbouring sweeps may cover it between them.
-  const reach = Math.floor(disc.radius / PROBE_SPACING);
-  for (let row = -reach; row <= reach; row++) {
-    for (let column = -reach; column <= reach; column++) {
-      const probe = {
-        x: disc.x + column * PROBE_SPACING,
-        y: disc.y + row * PROBE_SPACING,
-      };
-      const isInked = distance(probe, disc) <= disc.radius;
-      if (isInked && !isInsideOneSweep(grid, probe, 0)) return false;
-    }
+  const swaths: Swath[] = [];
+  for (let index = strokes.length - 1; index >= 0; index--) {
+    const ink = strokes[index];
+    if (ink.tool === "eraser") swaths.push(swathOf(ink));
+    else if (!isErased(ink, swaths)) return false;
   }
   return true;
 }
 
-// Whether any pen ink has escaped the erasers that came after it.
+// Whether any pen ink has escaped the erasers after it. A glance at each stroke's start nearly always settles it.
 export function isAnyInkVisible(strokes: readonly Ink[]): boolean {
-  const grid: SweepGrid = new Map();
-  for (let index = strokes.length - 1; index >= 0; index--) {
-    const ink = strokes[index];
-    if (ink.tool === "eraser") {
-      addSweeps(grid, ink);
-    } else if (
-      grid.size === 0 ||
-      !walk(ink, PROBE_SPACING).every((disc) => isErased(grid, disc))
-    ) {
-      return true;
-    }
-  }
-  return false;
+  return !(
+    isEveryPenStroke(strokes, isStartErased) &&
+    isEveryPenStroke(strokes, isWhollyErased)
+  );
 }

@@ -1,9 +1,9 @@
-import { Device, TODAY, useFakeClock, wait } from "@/testing/device";
+import { Device, TODAY, startFakeClock, wait } from "@/testing/device";
 import { Disk } from "@/testing/sqlite";
 import { prepareDatabase } from "./database";
 import { NewerJournalError } from "./migrate";
 
-beforeEach(useFakeClock);
+beforeEach(startFakeClock);
 
 test("only a database that never held a journal counts as new", async () => {
   const disk = new Disk();

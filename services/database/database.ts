@@ -28,7 +28,10 @@ export async function prepareDatabase(
   connection: SQLiteDatabase,
   beforeCreate: () => Promise<void>,
 ): Promise<Database> {
-  await connection.execAsync("PRAGMA secure_delete = ON");
+  // Rows are large, and larger pages move them in fewer steps. The size takes effect only in a new file.
+  await connection.execAsync(
+    "PRAGMA secure_delete = ON; PRAGMA page_size = 16384",
+  );
   await migrate(connection, beforeCreate);
   const sql = drizzle(async (source, params) => ({
     rows: await execute(connection, source, params),

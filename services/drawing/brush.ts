@@ -10,7 +10,7 @@ import { drawOutline } from "@/domain/ink/outline";
 import type { Nib } from "@/types/entry";
 
 // How far, in device pixels, a drawn edge may stray from the true curve.
-const EDGE_TOLERANCE = 0.15;
+const EDGE_TOLERANCE = 0.2;
 
 // Draws ink. Every stroke that the app shows, under the pen or from disk, goes through here.
 export class Brush {

@@ -83,7 +83,7 @@ export class PageController implements TouchTarget {
 
   setZoomAllowed(isAllowed: boolean): void {
     this.isZoomAllowed = isAllowed;
-    if (!isAllowed && this.viewport.zoom > 1) this.move(CORNER, CORNER, 0);
+    if (!isAllowed && this.viewport.zoom > 1) this.fit();
   }
 
   wheel(at: Position, shift: Position, spread: number): void {
@@ -148,12 +148,16 @@ export class PageController implements TouchTarget {
     this.page = page;
     this.viewport = { ...this.viewport, sheet: page.sheet };
     if (this.viewport.view.width === 0) return;
-    if (isNewDay) {
-      this.stopGlide?.();
-      const top = { ...this.viewport, zoom: 1, origin: CORNER };
-      this.viewport = revealPoint(top, this.lastPoint());
-    }
+    if (isNewDay) return this.fit();
     this.viewport = keepOnSheet(this.viewport);
+    this.draw();
+  }
+
+  // The view that a page opens with.
+  private fit(): void {
+    this.stopGlide?.();
+    const top = { ...this.viewport, zoom: 1, origin: CORNER };
+    this.viewport = revealPoint(top, this.lastPoint());
     this.draw();
   }
 

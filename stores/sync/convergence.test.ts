@@ -1,7 +1,7 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { decodeStrokes } from "@/domain/ink/format";
 import { CloudStandIn } from "@/testing/cloudStandIn";
-import { Device, useFakeClock, wait } from "@/testing/device";
+import { Device, startFakeClock, wait } from "@/testing/device";
 import { rowsOf } from "@/testing/ink";
 import { seeded } from "@/testing/seeded";
 import { failWith } from "@/testing/linkFaults";
@@ -98,7 +98,7 @@ test("three devices always end with equal journals, and lose a page only to a la
   });
   await fc.assert(
     fc.asyncProperty(skews, script, async (clockSkews, steps) => {
-      useFakeClock();
+      startFakeClock();
       const world = { cloud: new CloudStandIn(), lastRow: 0 };
       world.cloud.pageSize = 2;
       const edits = [];

@@ -95,8 +95,9 @@ export async function createSyncStore(
     spell = null;
     conflicts.clear();
     unreadableDays.clear();
-    set({ status: "error", problem: reason, conflictDays: [] });
-    await settings.getState().update({ syncOn: false });
+    set({ problem: reason, conflictDays: [] });
+    const isStored = await settings.getState().update({ syncOn: false });
+    if (!isStored) set({ status: "error" });
     await database
       .write((sql) => updateCursor(sql, { stopReason: reason }))
       .catch(() => set({ problem: reason ?? "notStored" }));

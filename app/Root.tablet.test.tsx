@@ -1,0 +1,165 @@
+// The whole app on the tablets' own files, with Skia's drawing done by CanvasKit.
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, AppState, Platform } from "react-native";
+import { GestureDetector, PointerType } from "react-native-gesture-handler";
+import { appStores, startupStore } from "@/stores/startupStore";
+import { startFakeClock, wait } from "@/testing/device";
+import { resetSystem, system } from "@/testing/fakeSystem";
+
+jest.mock("@shopify/react-native-skia", () => {
+  const source = (name) =>
+    jest.requireActual(`@shopify/react-native-skia/lib/commonjs/${name}`);
+  return {
+    ...source("skia/types"),
+    ...source("views/SkiaPictureView"),
+    Skia: source("skia/web").JsiSkApi(globalThis.CanvasKit),
+  };
+});
+
+const pause = (ms = 0) => act(() => wait(ms));
+const button = (name) => screen.getByRole("button", { name });
+
+async function press(...names) {
+  for (const name of names) {
+    fireEvent.press(button(name));
+    await pause(500);
+  }
+}
+
+async function enterPin(pin) {
+  for (const digit of pin) fireEvent.press(button(digit));
+  await pause(1000);
+}
+
+async function setAppState(state) {
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(
+      ([name, listener]) => name === "change" && listener(state),
+    ),
+  );
+  await pause();
+}
+
+async function touch(pointerType) {
+  const { handlers } =
+    screen.UNSAFE_getAllByType(GestureDetector)[0].props.gesture;
+  const manager = { activate() {}, end() {} };
+  const event = (x) => ({
+    changedTouches: [{ id: 0, x, y: 82, pointerType, pressure: 0.4 }],
+    numberOfTouches: 0,
+  });
+  handlers.onTouchesDown(event(82), manager);
+  handlers.onTouchesMove(event(164), manager);
+  handlers.onTouchesUp(event(164), manager);
+  await pause(1000);
+}
+
+beforeAll(async () => {
+  globalThis.TextDecoder = jest.requireActual("node:util").TextDecoder;
+  globalThis.CanvasKit = await jest.requireActual(
+    "canvaskit-wasm/bin/full/canvaskit",
+  )();
+  globalThis.SkiaViewApi = { setJsiProperty: jest.fn(), requestRedraw() {} };
+});
+
+beforeEach(async () => {
+  startFakeClock();
+  resetSystem();
+  AppState.addEventListener.mockClear();
+  system.keychain.set("lock-record", { value: "left by an earlier install" });
+  const { default: Root } = jest.requireActual("./Root");
+  await startupStore.getState().start();
+  render(<Root />);
+  await pause(500);
+  const layout = { width: 820, height: 1000 };
+  fireEvent(screen.getByRole("img"), "layout", { nativeEvent: { layout } });
+});
+
+test("a stylus writes and is saved, and a finger does not", async () => {
+  await touch(PointerType.TOUCH);
+  expect(
+    screen.getByRole("img", { name: "Handwritten page, 0 strokes" }),
+  ).toBeVisible();
+  SkiaViewApi.setJsiProperty.mockClear();
+  await touch(PointerType.STYLUS);
+  expect(
+    screen.getByRole("img", { name: "Handwritten page, 1 stroke" }),
+  ).toBeVisible();
+  expect(SkiaViewApi.setJsiProperty).toHaveBeenCalledWith(
+    expect.any(Number),
+    "picture",
+    expect.anything(),
+  );
+  expect(system.disk.all("select strokes from entries")[0].strokes).toContain(
+    '"points":[2000,2000,40,0,2000,0,0,0]',
+  );
+});
+
+test("the tools have roles and states", async () => {
+  expect(button("Pen")).toBeSelected();
+  expect(button("Undo")).toBeDisabled();
+  await press("Eraser", "Thick ink", "Page options");
+  expect(screen.getByRole("radio", { name: "Blank" })).toBeChecked();
+  await press("Done");
+  const chosen = screen.getAllByRole("button", { selected: true });
+  expect(chosen.map(({ props }) => props.accessibilityLabel)).toEqual([
+    "Eraser",
+    "Thick ink",
+    "Black ink",
+  ]);
+});
+
+test("the Calendar names its days and streaks, and announces a change of month", async () => {
+  await touch(PointerType.STYLUS);
+  await press("Calendar");
+  expect(button("March 4, entry written").props.accessibilityHint).toBe(
+    "Today",
+  );
+  expect(button("March 5, no entry")).toBeDisabled();
+  expect(
+    screen.getByLabelText("Current streak, 1 day").props.accessibilityHint,
+  ).toBe("Written today. Your longest");
+  await press("Previous month");
+  expect(screen.getByText("February 2026").props["aria-live"]).toBe("polite");
+  const announced =
+    AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  expect(announced.includes("February 2026")).toBe(Platform.OS === "ios");
+});
+
+test("Settings has its switches and time picker, and a tapped reminder opens Today", async () => {
+  await press("Settings");
+  expect(screen.getByRole("switch", { name: "Allow Zoom" })).not.toBeChecked();
+  fireEvent(
+    screen.getByRole("switch", { name: "Daily reminder" }),
+    "valueChange",
+    true,
+  );
+  await press("Reminder time, 20:00");
+  act(() =>
+    screen
+      .UNSAFE_getAllByProps({ mode: "time" })[0]
+      .props.onConfirm(new Date(2001, 0, 15, 21, 5)),
+  );
+  await pause();
+  expect(screen.getByRole("switch", { name: "Daily reminder" })).toBeChecked();
+  expect([button("Reminder time, 21:05"), system.scheduled.size]).toEqual([
+    expect.anything(),
+    60,
+  ]);
+
+  act(() => system.tapListeners.forEach((listener) => listener()));
+  await pause(500);
+  expect(screen.getByRole("img")).toBeVisible();
+});
+
+test("with the lock on, the journal is hidden as soon as the app is inactive and until the PIN is given", async () => {
+  void appStores().lock.getState().setPin("1234");
+  await pause(1000);
+  await setAppState("inactive");
+  expect(screen.queryAllByRole("button")).toEqual([]);
+  await pause(30_000);
+  await setAppState("active");
+  expect(screen.queryByText("Wednesday, 4 March")).toBeNull();
+  await enterPin("1234");
+  expect(screen.getByText("Wednesday, 4 March")).toBeVisible();
+});

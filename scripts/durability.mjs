@@ -1,0 +1,10 @@
+// The long run of the tests that `npm test` samples.
+import { provideChromium } from "./chromium.mjs";
+import { buildWeb, installPackages, runTool } from "./tasks.mjs";
+
+installPackages();
+await provideChromium();
+const properties = ["format", "saving.model", "convergence"];
+runTool("jest", properties, { RUN_MULTIPLE: "20" });
+buildWeb();
+runTool("playwright", ["test", "kills"], { KILL_COUNT: "200" });

@@ -1,0 +1,74 @@
+import { Platform } from "react-native";
+import { Device, startFakeClock, TODAY, wait } from "@/testing/device";
+import { resetSystem, system } from "@/testing/fakeSystem";
+import { createReminderStore } from "./reminderStore";
+
+let device, reminder;
+beforeEach(async () => {
+  startFakeClock();
+  resetSystem();
+  device = await new Device().launch();
+  const store = createReminderStore(device.journal);
+  reminder = () => store.getState();
+  await reminder().setOn(true);
+  await wait(0);
+});
+
+const scheduledDays = () => [...system.scheduled.keys()].sort();
+
+test("each of 60 days gets one dated notification of the platform's kind", async () => {
+  await device.settings.update({ reminderTime: "21:15" });
+  await wait(0);
+  expect(system.scheduled.size).toBe(60);
+  expect(system.scheduled.get(TODAY)).toMatchObject({
+    content: { body: "Time to write today's page." },
+    trigger: Platform.select({
+      ios: {
+        type: "calendar",
+        year: 2026,
+        month: 3,
+        day: 4,
+        hour: 21,
+        minute: 15,
+      },
+      android: { type: "date", date: new Date(`${TODAY}T21:15`) },
+    }),
+  });
+});
+
+test("the day's first stroke takes today's away, and an emptied page brings it back", async () => {
+  device.draw(100);
+  await wait(0);
+  expect(scheduledDays().slice(0, 2)).toEqual(["2026-03-05", "2026-03-06"]);
+  device.page.undo();
+  await wait(0);
+  expect(scheduledDays()[0]).toBe(TODAY);
+});
+
+test("turning it off leaves none", async () => {
+  await reminder().setOn(false);
+  await wait(0);
+  expect(scheduledDays()).toEqual([]);
+});
+
+test("permission taken away turns it off, and it cannot be turned on again", async () => {
+  system.isNotifyingAllowed = false;
+  await reminder().rebuild();
+  await wait(0);
+  expect([
+    device.settings.reminderOn,
+    reminder().problem,
+    scheduledDays(),
+  ]).toEqual([false, "denied", []]);
+  await reminder().setOn(true);
+  expect([device.settings.reminderOn, reminder().problem]).toEqual([
+    false,
+    "denied",
+  ]);
+});
+
+test("a failure to schedule is reported and loses none", async () => {
+  system.isSchedulerFailing = true;
+  await reminder().rebuild();
+  expect([reminder().problem, system.scheduled.size]).toEqual(["failed", 60]);
+});
