@@ -19,6 +19,16 @@ jest.mock("@shopify/react-native-skia", () => {
 const pause = (ms = 0) => act(() => wait(ms));
 const button = (name) => screen.getByRole("button", { name });
 
+// The testing library knows only iOS's switch, and the native ones take no aria props.
+function isSwitchOn(label) {
+  const { props } = screen.getByLabelText(label);
+  expect(props).toMatchObject({
+    accessibilityRole: "switch",
+    accessibilityLabel: label,
+  });
+  return props.on ?? props.value;
+}
+
 async function press(...names) {
   for (const name of names) {
     fireEvent.press(button(name));
@@ -120,7 +130,9 @@ test("the Calendar names its days and streaks, and announces a change of month",
     screen.getByLabelText("Current streak, 1 day").props.accessibilityHint,
   ).toBe("Written today. Your longest");
   await press("Previous month");
-  expect(screen.getByText("February 2026").props["aria-live"]).toBe("polite");
+  expect(screen.getByText("February 2026").props.accessibilityLiveRegion).toBe(
+    "polite",
+  );
   const announced =
     AccessibilityInfo.announceForAccessibility.mock.calls.flat();
   expect(announced.includes("February 2026")).toBe(Platform.OS === "ios");
@@ -128,12 +140,8 @@ test("the Calendar names its days and streaks, and announces a change of month",
 
 test("Settings has its switches and time picker, and a tapped reminder opens Today", async () => {
   await press("Settings");
-  expect(screen.getByRole("switch", { name: "Allow Zoom" })).not.toBeChecked();
-  fireEvent(
-    screen.getByRole("switch", { name: "Daily reminder" }),
-    "valueChange",
-    true,
-  );
+  expect(isSwitchOn("Allow Zoom")).toBe(false);
+  fireEvent(screen.getByLabelText("Daily reminder"), "valueChange", true);
   await press("Reminder time, 20:00");
   act(() =>
     screen
@@ -141,7 +149,7 @@ test("Settings has its switches and time picker, and a tapped reminder opens Tod
       .props.onConfirm(new Date(2001, 0, 15, 21, 5)),
   );
   await pause();
-  expect(screen.getByRole("switch", { name: "Daily reminder" })).toBeChecked();
+  expect(isSwitchOn("Daily reminder")).toBe(true);
   expect([button("Reminder time, 21:05"), system.scheduled.size]).toEqual([
     expect.anything(),
     60,

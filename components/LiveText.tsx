@@ -8,5 +8,5 @@ interface LiveTextProps extends TypeProps {
 // Text whose changes a screen reader speaks. Keep it mounted, empty if need be.
 export default function LiveText(props: LiveTextProps) {
   useAnnouncement(props.children);
-  return <Type aria-live="polite" {...props} />;
+  return <Type accessibilityLiveRegion="polite" {...props} />;
 }

@@ -50,7 +50,9 @@ test("Clear page asks first, then leaves a tombstone and no trace of the ink", a
     capture(samples, { tool: "pen", color: "#abcdef", width: 2 }),
   );
   await app.openWith([{ date: TODAY, inks }]);
-  await app.tap("Page options", "Clear page", "Cancel");
+  await app.tap("Page options");
+  await app.button("Clear page").dblclick({ delay: 80 });
+  await app.page.keyboard.press("Escape");
   await app.expectStrokes(inks.length);
   await app.tap("Page options", "Clear page", "Clear");
   await app.expectStrokes(0);

@@ -19,3 +19,14 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+// Android's dialogs open and stay open.
+for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${name}Picker`,
+    () => ({
+      open: () => new Promise(() => {}),
+      dismiss: async () => true,
+    }),
+  );
+}

@@ -1,14 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import Tappable from "@/components/Tappable";
 import Type from "@/components/Type";
+import { dayTextSize } from "@/constants/textSize";
 import { dayNumber } from "@/domain/days";
 import type { GridDay } from "@/domain/monthGrid";
 import { describeDay } from "@/domain/wording";
 import { themed } from "@/hooks/useTheme";
 import type { Day } from "@/types/entry";
-
-// A seventh of a narrow screen holds two digits up to about this scale.
-const LARGEST_TEXT_SCALE = 2;
 
 interface DayCellProps {
   cell: GridDay;
@@ -37,8 +35,10 @@ export default function DayCell({ cell, today, onPress }: DayCellProps) {
           <Type
             size={isWritten || isToday ? "strong" : "body"}
             tone={isWritten ? "onAccent" : plainTone}
-            maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-            style={isInert && styles.future}
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            maxFontSizeMultiplier={2}
+            style={[styles.number, isInert && styles.future]}
           >
             {dayNumber(day)}
           </Type>
@@ -73,9 +73,11 @@ const useStyles = themed((colors) =>
       flex: 1,
       alignItems: "center",
       justifyContent: "center",
+      paddingHorizontal: 3,
       borderRadius: 28,
     },
     written: { backgroundColor: colors.accent },
+    number: { fontSize: dayTextSize(16), lineHeight: dayTextSize(18) },
     future: { fontWeight: "300" },
   }),
 );

@@ -49,10 +49,10 @@ export default function SmallMonth({ month, facts, onPress }: SmallMonthProps) {
                       cell.isJoinedBefore && styles.joinedBefore,
                       cell.isJoinedAfter && styles.joinedAfter,
                       cell.day > today && !cell.isWritten && styles.future,
-                      cell.day === today && styles.today,
                     ]}
                   />
                 )}
+                {cell?.day === today && <View style={styles.today} />}
               </View>
             ))}
           </View>
@@ -101,10 +101,12 @@ const useStyles = themed((colors) =>
       borderBottomRightRadius: 0,
     },
     today: {
-      outlineWidth: 1.5,
-      outlineOffset: 1.5,
-      outlineStyle: "solid",
-      outlineColor: colors.accent,
+      position: "absolute",
+      width: DOT + 8,
+      height: DOT + 8,
+      borderRadius: DOT,
+      borderWidth: 1.5,
+      borderColor: colors.text,
     },
   }),
 );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import LiveText from "@/components/LiveText";
 import Type from "@/components/Type";
@@ -9,6 +9,9 @@ import { type PinRefusal, usePinEntry } from "@/hooks/lock/usePinEntry";
 import { themed } from "@/hooks/useTheme";
 import { PIN_LENGTH } from "@/types/lock";
 import PinPad from "./PinPad";
+
+// Below this height the cells stand beside the keypad, so that both stay in view.
+const STACKED_HEIGHT = 520;
 
 interface PinEntryProps {
   prompt: string;
@@ -21,36 +24,39 @@ export default function PinEntry({ prompt, onPin }: PinEntryProps) {
   const shaking = useAnimatedStyle(() => ({
     transform: [{ translateX: shake.get() }],
   }));
+  const isLow = useWindowDimensions().height < STACKED_HEIGHT;
   return (
-    <View style={styles.entry}>
-      <LiveText role="heading" size="heading" isCentered>
-        {prompt}
-      </LiveText>
-      <Animated.View
-        accessible
-        role="img"
-        aria-label={`${entry.digitCount} of ${PIN_LENGTH} digits entered`}
-        style={[styles.cells, shaking]}
-      >
-        {Array.from({ length: PIN_LENGTH }, (_, index) => (
-          <View key={index} style={styles.cell}>
-            {index < entry.digitCount && <View style={styles.dot} />}
-          </View>
-        ))}
-      </Animated.View>
-      <View style={styles.messages}>
-        <LiveText
-          size="caption"
-          tone={entry.digitCount > 0 ? "muted" : "danger"}
-          isCentered
-        >
-          {entry.message}
+    <View style={[styles.entry, isLow && styles.sideBySide]}>
+      <View style={styles.entry}>
+        <LiveText role="heading" size="heading" isCentered>
+          {prompt}
         </LiveText>
-        {entry.waitSeconds > 0 && (
-          <Type size="caption" tone="danger" isCentered>
-            {`Try again in ${describeWait(entry.waitSeconds)}.`}
-          </Type>
-        )}
+        <Animated.View
+          accessible
+          role="img"
+          aria-label={`${entry.digitCount} of ${PIN_LENGTH} digits entered`}
+          style={[styles.cells, shaking]}
+        >
+          {Array.from({ length: PIN_LENGTH }, (_, index) => (
+            <View key={index} style={styles.cell}>
+              {index < entry.digitCount && <View style={styles.dot} />}
+            </View>
+          ))}
+        </Animated.View>
+        <View style={styles.messages}>
+          <LiveText
+            size="caption"
+            tone={entry.digitCount > 0 ? "muted" : "danger"}
+            isCentered
+          >
+            {entry.message}
+          </LiveText>
+          {entry.waitSeconds > 0 && (
+            <Type size="caption" tone="danger" isCentered>
+              {`Try again in ${describeWait(entry.waitSeconds)}.`}
+            </Type>
+          )}
+        </View>
       </View>
       <PinPad
         isDisabled={entry.isDisabled}
@@ -64,6 +70,11 @@ export default function PinEntry({ prompt, onPin }: PinEntryProps) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     entry: { alignItems: "center", gap: 12 },
+    sideBySide: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      justifyContent: "space-evenly",
+    },
     cells: { flexDirection: "row", gap: 12 },
     cell: {
       width: 44,

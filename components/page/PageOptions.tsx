@@ -16,8 +16,9 @@ export default function PageOptions({ onClose }: PageOptionsProps) {
         <Type tone="muted">
           All of today’s writing is deleted. This cannot be undone.
         </Type>
-        <TextButton label="Cancel" onPress={onClose} />
         <TextButton kind="danger" label="Clear" onPress={options.handleClear} />
+        {/* Where Clear page was, so that a double tap deletes nothing. */}
+        <TextButton label="Cancel" onPress={onClose} />
       </Dialog>
     );
   }

@@ -29,17 +29,15 @@ export default function SwitchRow({
     <View>
       <View style={styles.row}>
         <Type style={styles.label}>{label}</Type>
-        <View>
-          <Switch
-            aria-label={label}
-            value={isOn}
-            onValueChange={onToggle}
-            disabled={!onToggle || isConcealed}
-            trackColor={{ false: colors.switchTrack, true: colors.accent }}
-            style={styles.switch}
-            {...thumb}
-          />
-        </View>
+        <Switch
+          accessibilityLabel={label}
+          value={isOn}
+          onValueChange={onToggle}
+          disabled={!onToggle || isConcealed}
+          trackColor={{ false: colors.switchTrack, true: colors.accent }}
+          style={styles.switch}
+          {...thumb}
+        />
       </View>
       <Type size="caption" tone="muted">
         {description}
