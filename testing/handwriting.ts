@@ -27,7 +27,7 @@ const LETTERS = {
   y: "2,10 1,3 3,0 6,3 8,10 6,-6 3,-10 2,-7 8,0",
 };
 
-export const PROSE =
+const PROSE =
   "walked down to the river before breakfast and the mist was still on the water  a heron stood by the old bridge for so long that i forgot the cold  later i baked bread and wrote to my sister  a slow good day and one to keep";
 
 function wordGuide(word, random) {

@@ -3,6 +3,7 @@ import {
   type SkCanvas,
   Skia,
   type SkPaint,
+  type SkPath,
 } from "@shopify/react-native-skia";
 import type { PaperColors } from "@/constants/theme";
 import type { Span } from "@/domain/ink/curve";
@@ -21,10 +22,19 @@ export class Brush {
 
   // The canvas is in page units, at `pixelScale` device pixels to each.
   draw(canvas: SkCanvas, span: Span, pixelScale: number): void {
-    drawOutline(this.builder, span, EDGE_TOLERANCE / pixelScale);
-    const path = this.builder.detach();
-    canvas.drawPath(path, this.paintFor(span.ink));
+    const path = this.outline(span, pixelScale);
+    this.fill(canvas, path, span.ink);
     path.dispose();
+  }
+
+  // The caller disposes of the path.
+  outline(span: Span, pixelScale: number): SkPath {
+    drawOutline(this.builder, span, EDGE_TOLERANCE / pixelScale);
+    return this.builder.detach();
+  }
+
+  fill(canvas: SkCanvas, path: SkPath, nib: Nib): void {
+    canvas.drawPath(path, this.paintFor(nib));
   }
 
   dispose(): void {

@@ -13,6 +13,9 @@ import { Brush } from "./brush";
 import { InkLayers } from "./inkLayers";
 import { Paper } from "./paper";
 import { PictureSlot } from "./pictureSlot";
+import { drawWarmUp } from "./warmUp";
+
+const WARM_UP_DELAY_MS = 100;
 
 // A read-only page has no pen view.
 export interface PageViews {
@@ -39,6 +42,10 @@ export class PageRenderer {
   private shownStrokes: readonly Ink[] | null = null;
   private shownSettledEnd = 0;
   private isPenShown = false;
+  private readonly warmUpTimer = setTimeout(
+    () => this.warmUp(),
+    WARM_UP_DELAY_MS,
+  );
 
   constructor(
     views: PageViews,
@@ -93,12 +100,18 @@ export class PageRenderer {
   }
 
   dispose(): void {
+    clearTimeout(this.warmUpTimer);
     this.layers.dispose();
     this.pageSlot.dispose();
     this.penSlot?.dispose();
     this.paper.dispose();
     this.brush.dispose();
     this.eraserRing.dispose();
+  }
+
+  private warmUp(): void {
+    if (this.isPenShown) return;
+    this.penSlot?.show((canvas) => drawWarmUp(canvas, this.brush));
   }
 
   private drawPenView({ underPen, viewport }: Scene): void {

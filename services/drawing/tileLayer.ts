@@ -5,6 +5,8 @@ import {
   type SkCanvas,
   Skia,
   type SkImage,
+  type SkPath,
+  type SkSurface,
 } from "@shopify/react-native-skia";
 import { cellsUnder, isOverlapping } from "@/domain/geometry";
 import type { Mark } from "@/domain/ink/marks";
@@ -26,7 +28,9 @@ function keyOf({ x, y }: Position): string {
 // A page's ink as square images at one scale. New ink is added to a tile; only undo draws one again from the start.
 export class TileLayer {
   private readonly tiles = new Map<string, Tile>();
-  private readonly scratch;
+  // Kept for one pass, as a mark often lies on several tiles.
+  private readonly paths = new Map<Mark, SkPath>();
+  private readonly scratch: SkSurface;
   private readonly replacing = Skia.Paint();
   private readonly tileUnits: number;
 
@@ -57,14 +61,17 @@ export class TileLayer {
       const { image } = this.update(cell);
       if (image) this.blit(canvas, image, cell);
     }
+    this.dropPaths();
   }
 
   // Brings one tile in `box` up to date, and says whether there was one to do.
   prepareOne(box: Box): boolean {
-    return cellsUnder(box, this.tileUnits).some((cell) => {
+    const isAnyDone = cellsUnder(box, this.tileUnits).some((cell) => {
       const before = this.tiles.get(keyOf(cell))?.image ?? null;
       return this.update(cell).image !== before;
     });
+    this.dropPaths();
+    return isAnyDone;
   }
 
   keepOnly(box: Box): void {
@@ -82,6 +89,11 @@ export class TileLayer {
   private drop(key: string): void {
     this.tiles.get(key)?.image?.dispose();
     this.tiles.delete(key);
+  }
+
+  private dropPaths(): void {
+    this.paths.forEach((path) => path.dispose());
+    this.paths.clear();
   }
 
   private blit(canvas: SkCanvas, image: SkImage, { x, y }: Position): void {
@@ -128,7 +140,12 @@ export class TileLayer {
     canvas.save();
     canvas.translate(-cell.x * this.tilePixels, -cell.y * this.tilePixels);
     canvas.scale(this.pixelScale, this.pixelScale);
-    for (const mark of fresh) this.brush.draw(canvas, mark, this.pixelScale);
+    for (const mark of fresh) {
+      const path =
+        this.paths.get(mark) ?? this.brush.outline(mark, this.pixelScale);
+      this.paths.set(mark, path);
+      this.brush.fill(canvas, path, mark.ink);
+    }
     canvas.restore();
     tile.image?.dispose();
     tile.image = this.scratch.makeImageSnapshot();
