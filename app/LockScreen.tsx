@@ -1,11 +1,8 @@
 import Column from "@/components/Column";
 import PinEntry from "@/components/lock/PinEntry";
 import Message from "@/components/Message";
-import {
-  checkPin,
-  KEYSTORE_TROUBLE,
-  useLockScreen,
-} from "@/hooks/lock/useLockScreen";
+import { checkPin, KEYSTORE_TROUBLE } from "@/hooks/lock/checkPin";
+import { useLockScreen } from "@/hooks/lock/useLockScreen";
 
 export default function LockScreen() {
   const { isKeystoreFailed, handleRetry } = useLockScreen();

@@ -26,7 +26,7 @@ test.beforeEach(async ({ app, page, context }) => {
 });
 
 async function reachReminderTime(app) {
-  await app.setClock(`${TODAY}T07:29:58`);
+  await app.setClock(`${TODAY}T07:29:55`);
   await app.stayAway(0);
 }
 
@@ -46,7 +46,7 @@ test("the reminder comes once at its time, and tapping it opens Today", async ({
 test("it is skipped once today is written", async ({ app, page }) => {
   await app.hand.write(line([100, 100], [200, 100]));
   await reachReminderTime(app);
-  await pause(4000);
+  await pause(7000);
   expect(await shown(page)).toEqual([]);
 });
 

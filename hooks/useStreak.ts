@@ -1,8 +1,7 @@
 import { useStore } from "zustand";
-import { type Streak, streakOf } from "@/domain/streak";
+import type { Streak } from "@/domain/streak";
 import { appStores } from "@/stores/startupStore";
 
 export function useStreak(): Streak {
-  const { today, writtenDays } = useStore(appStores().days);
-  return streakOf(writtenDays, today);
+  return useStore(appStores().days, (state) => state.streak());
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand";
 import { dayOf } from "@/domain/days";
+import { type Streak, streakOf } from "@/domain/streak";
 import { withDay, type WrittenDays } from "@/domain/writtenDays";
 import type { Day } from "@/types/entry";
 
@@ -7,6 +8,8 @@ interface DaysState {
   today: Day;
   // Includes ink that is not saved yet.
   writtenDays: WrittenDays;
+  // Derived when first asked for, and kept until a day changes.
+  streak(): Streak;
   readClock(): void;
   mark(day: Day, isWritten: boolean): void;
 }
@@ -17,9 +20,17 @@ export function createDaysStore(
   writtenDays: WrittenDays,
   now: () => Date,
 ): DaysStore {
+  const streaks = new WeakMap<DaysState, Streak>();
   return createStore<DaysState>((set, get) => ({
     today: dayOf(now()),
     writtenDays,
+    streak() {
+      const state = get();
+      const streak =
+        streaks.get(state) ?? streakOf(state.writtenDays, state.today);
+      streaks.set(state, streak);
+      return streak;
+    },
     readClock() {
       const today = dayOf(now());
       if (today !== get().today) set({ today });

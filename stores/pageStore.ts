@@ -36,7 +36,8 @@ export interface PageState {
   isPenDown: boolean;
   isFull: boolean;
   openToday(): Promise<void>;
-  replace(page: Page): void;
+  // Shows a download. Its first `downloadedCount` strokes are another device's, which undo leaves alone.
+  replace(page: Page, downloadedCount: number): void;
   chooseNib(nib: Partial<Nib>): void;
   chooseLook(look: Partial<PageLook>): void;
   lowerPen(): void;
@@ -74,9 +75,8 @@ export function createPageStore(parts: PageStoreParts): PageStore {
   const { database, settings, days, saves, now } = parts;
 
   const store = createStore<PageState>((set, get, api) => {
-    function start(strokes: readonly Stroke[], look: PageLook): void {
-      const history = startHistory(strokes);
-      set({ ...laidOut(look, strokes), history, isFull: false });
+    function start(history: History, look: PageLook): void {
+      set({ ...laidOut(look, history.strokes), history, isFull: false });
     }
 
     function open({ date, page, problem }: LoadedPage): void {
@@ -87,7 +87,10 @@ export function createPageStore(parts: PageStoreParts): PageStore {
         chosenLook: {},
         nib: { tool: "pen", color, width },
       });
-      start(page?.strokes ?? [], page?.look ?? defaultLook(settings));
+      start(
+        startHistory(page?.strokes ?? []),
+        page?.look ?? defaultLook(settings),
+      );
     }
 
     function save(): void {
@@ -135,9 +138,10 @@ export function createPageStore(parts: PageStoreParts): PageStore {
         });
         if (get().isPenDown) await get().openToday();
       },
-      replace({ look, strokes }) {
+      replace({ look, strokes }, downloadedCount) {
         set({ chosenLook: {} });
-        start(strokes, strokes.length > 0 ? look : defaultLook(settings));
+        const history = startHistory(strokes, downloadedCount);
+        start(history, strokes.length > 0 ? look : defaultLook(settings));
       },
       chooseNib: (nib) => set({ nib: { ...get().nib, ...nib } }),
       chooseLook(choice) {
@@ -171,7 +175,10 @@ export function createPageStore(parts: PageStoreParts): PageStore {
       redo: () => edit(withRedo(get().history)),
       clear() {
         if (!isOpenForOptions()) return;
-        start([], { ...defaultLook(settings), ...get().chosenLook });
+        start(startHistory([]), {
+          ...defaultLook(settings),
+          ...get().chosenLook,
+        });
         get().chooseNib({ tool: "pen" });
         save();
         void saves.getState().flush();

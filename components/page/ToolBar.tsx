@@ -28,7 +28,7 @@ export default function ToolBar({ onOptions }: ToolBarProps) {
       <View style={styles.half}>
         <View style={styles.group}>
           <IconButton
-            icon="pen"
+            icon="fountain-pen-tip"
             label="Pen"
             isSelected={nib.tool === "pen"}
             onPress={() => chooseNib({ tool: "pen" })}

@@ -2,43 +2,54 @@ import type { Ink, Stroke } from "@/types/entry";
 import { isAnyInkVisible } from "./visibility";
 
 export interface History {
-  // Every stroke that undo can reach, also those of pages since erased to nothing.
+  // Every stroke so far, also those of pages since erased to nothing.
   done: readonly Stroke[];
   undone: readonly Stroke[];
+  // How many of the first strokes undo may not take back.
+  fixedCount: number;
   // The strokes of the page as it stands: none when no ink is visible.
   strokes: readonly Stroke[];
 }
 
 // A page begins at the latest stroke numbered 0.
-function toHistory(
+function revise(
+  { fixedCount }: History,
   done: readonly Stroke[],
   undone: readonly Stroke[],
 ): History {
   const count = (done.at(-1)?.seq ?? -1) + 1;
-  const strokes = count === done.length ? done : done.slice(-count);
-  return { done, undone, strokes: isAnyInkVisible(strokes) ? strokes : [] };
+  const page = count === done.length ? done : done.slice(-count);
+  const strokes = isAnyInkVisible(page) ? page : [];
+  return { done, undone, fixedCount, strokes };
 }
 
-export function startHistory(strokes: readonly Stroke[]): History {
-  return { done: strokes, undone: [], strokes };
+export function startHistory(
+  strokes: readonly Stroke[],
+  fixedCount = 0,
+): History {
+  return { done: strokes, undone: [], fixedCount, strokes };
 }
 
 export function withInk(history: History, ink: Ink): History {
   const seq = history.strokes.length;
   if (seq === 0 && ink.tool === "eraser") return history;
-  return toHistory(history.done.concat({ ...ink, seq }), []);
+  return revise(history, history.done.concat({ ...ink, seq }), []);
+}
+
+export function isUndoable({ done, fixedCount }: History): boolean {
+  return done.length > fixedCount;
 }
 
 export function withUndo(history: History): History {
   const { done, undone } = history;
-  if (done.length === 0) return history;
-  return toHistory(done.slice(0, -1), undone.concat(done.slice(-1)));
+  if (!isUndoable(history)) return history;
+  return revise(history, done.slice(0, -1), undone.concat(done.slice(-1)));
 }
 
 export function withRedo(history: History): History {
   const { done, undone } = history;
   if (undone.length === 0) return history;
-  return toHistory(done.concat(undone.slice(-1)), undone.slice(0, -1));
+  return revise(history, done.concat(undone.slice(-1)), undone.slice(0, -1));
 }
 
 // The strokes that follow `base`, or null when some of `base` is gone.

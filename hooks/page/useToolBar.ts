@@ -1,5 +1,6 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { isUndoable } from "@/domain/ink/history";
 import type { PageState } from "@/stores/pageStore";
 import { appStores } from "@/stores/startupStore";
 
@@ -13,9 +14,15 @@ interface ToolBarState extends Pick<
 
 function toToolBar(state: PageState): ToolBarState {
   const { nib, chooseNib, undo, redo, history } = state;
-  const isUndoable = history.done.length > 0;
   const isRedoable = history.undone.length > 0;
-  return { nib, chooseNib, undo, redo, isUndoable, isRedoable };
+  return {
+    nib,
+    chooseNib,
+    undo,
+    redo,
+    isUndoable: isUndoable(history),
+    isRedoable,
+  };
 }
 
 export function useToolBar(): ToolBarState {

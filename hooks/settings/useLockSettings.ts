@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useStore } from "zustand";
-import { checkPin, KEYSTORE_TROUBLE } from "@/hooks/lock/useLockScreen";
+import { checkPin, KEYSTORE_TROUBLE } from "@/hooks/lock/checkPin";
 import type { PinRefusal } from "@/hooks/lock/usePinEntry";
 import { appStores } from "@/stores/startupStore";
 

@@ -28,6 +28,9 @@ test("an ordinary download is no conflict, and clears undo and redo", async () =
   a.draw(100);
   await wait(1000);
   await b.sync.run();
+  b.page.undo();
+  b.page.redo();
+  b.page.undo();
   expectEverywhere([100]);
   expect([b.sync.conflictDays, b.page.history.undone, b.writtenDays]).toEqual([
     [],

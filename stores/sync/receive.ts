@@ -72,7 +72,7 @@ async function adopt(
   const shown = merged ?? page;
   const draft = merged && { ...merged, editedAt: +journal.now() };
   if (journal.page.getState().date === shown.date) {
-    journal.page.getState().replace(shown);
+    journal.page.getState().replace(shown, page.strokes.length);
   }
   if (draft) journal.saves.getState().hold(draft);
   await storeEntry(sql, entry);
