@@ -57,8 +57,9 @@ const useStyles = themed((colors) =>
       bottom: 4,
       backgroundColor: colors.accentSoft,
     },
-    before: { left: 0, right: "50%" },
-    after: { left: "50%", right: 0 },
+    // The halves overlap a little, or a seam shows at some pixel densities.
+    before: { left: -0.5, right: "50%" },
+    after: { left: "50%", right: -0.5 },
     ring: {
       width: "100%",
       maxWidth: 64,
