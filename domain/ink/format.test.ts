@@ -37,7 +37,13 @@ test("encoding round-trips exactly", () => {
       expect(decodeStrokes(text)).toEqual(
         page.map((ink, seq) => ({ ...ink, seq })),
       );
-      expect(encodeStrokes(decodeStrokes(text))).toBe(text);
+      const respaced = JSON.stringify(JSON.parse(text), null, 1);
+      for (const stored of [text, respaced]) {
+        expect(encodeStrokes(decodeStrokes(stored))).toBe(text);
+        expect(encodeStrokes(decodeStrokes(stored).slice(1))).toBe(
+          encodeStrokes(page.slice(1)),
+        );
+      }
     }),
     seeded(500),
   );

@@ -103,8 +103,19 @@ function encodeInk({ tool, color, width, points }: Ink): string {
   return text;
 }
 
+function joinInks(texts: string[]): string {
+  return `{"version":${FORMAT_VERSION},"strokes":[${texts.join()}]}`;
+}
+
 export function encodeStrokes(strokes: readonly Ink[]): string {
-  return `{"version":${FORMAT_VERSION},"strokes":[${strokes.map(encodeInk).join()}]}`;
+  return joinInks(strokes.map(encodeInk));
+}
+
+// Spares the next save from encoding these strokes again, if the text is laid out as this file writes it.
+function rememberTexts(strokes: Stroke[], text: string): void {
+  const texts: string[] = text.match(/\{"tool"[^}]*\}/g) ?? [];
+  if (texts.length !== strokes.length || joinInks(texts) !== text) return;
+  strokes.forEach(({ points }, at) => encodedInks.set(points, texts[at]));
 }
 
 export function isWithinPageLimit(strokes: readonly Ink[]): boolean {
@@ -139,11 +150,13 @@ export function decodeStrokes(text: string): Stroke[] {
   }
   const page = packedPageSchema.safeParse(json).data;
   if (!page) throw new UnreadablePageError("damaged");
-  return page.strokes.map(({ tool, color, width, points }, seq) => ({
+  const strokes = page.strokes.map(({ tool, color, width, points }, seq) => ({
     seq,
     tool,
     color,
     width,
     points: unpackPoints(points),
   }));
+  rememberTexts(strokes, text);
+  return strokes;
 }
